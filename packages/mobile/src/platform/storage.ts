@@ -1,0 +1,20 @@
+// Storage that survives a restart.
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+/** Encrypted storage that stays readable while the phone is locked. */
+export interface TokenStore {
+  getTokens(): Promise<Tokens | null>;
+  setTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+/** Has the shape that TanStack Query's async storage persister expects. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
