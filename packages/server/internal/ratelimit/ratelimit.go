@@ -1,0 +1,63 @@
+// Package ratelimit counts requests in fixed windows that all nodes share through Redis.
+package ratelimit
+
+import (
+	"context"
+	"crypto/sha256"
+	"fmt"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+
+	"covey.app/server/internal/apperror"
+)
+
+// CodeRateLimited is the error code of a refused request.
+const CodeRateLimited = "rate_limited"
+
+// Rule allows Limit requests per subject in each Window.
+type Rule struct {
+	Name   string
+	Limit  int
+	Window time.Duration
+}
+
+// Limiter enforces rules.
+type Limiter struct {
+	client *redis.Client
+	prefix string
+	clock  clockwork.Clock
+}
+
+// NewLimiter returns a limiter whose Redis keys start with prefix.
+func NewLimiter(client *redis.Client, prefix string, clock clockwork.Clock) *Limiter {
+	return &Limiter{client: client, prefix: prefix, clock: clock}
+}
+
+// CountRequest counts one request by subject (a user id, an e-mail or IP address) and
+// returns a 429 error with a retry delay when it exceeds rule. The subject is stored hashed.
+func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) error {
+	now := l.clock.Now()
+	windowStart := now.Truncate(rule.Window)
+	key := fmt.Sprintf("%s:ratelimit:%s:%d:%x", l.prefix, rule.Name, windowStart.Unix(), sha256.Sum256([]byte(subject)))
+
+	pipeline := l.client.TxPipeline()
+	requestCount := pipeline.Incr(ctx, key)
+	pipeline.Expire(ctx, key, rule.Window)
+	if _, err := pipeline.Exec(ctx); err != nil {
+		return fmt.Errorf("count request for rule %q: %w", rule.Name, err)
+	}
+	if requestCount.Val() <= int64(rule.Limit) {
+		return nil
+	}
+	retryAfter := windowStart.Add(rule.Window).Sub(now)
+	return apperror.RateLimited(CodeRateLimited, "Too many tries. "+describeDelay(retryAfter), retryAfter)
+}
+
+func describeDelay(delay time.Duration) string {
+	if delay <= time.Minute {
+		return "Try again in a minute."
+	}
+	return fmt.Sprintf("Try again in %d minutes.", (delay+time.Minute-1)/time.Minute)
+}
