@@ -9,6 +9,14 @@ components:
       oneOf:
         - $ref: '#/components/schemas/SubscriptionMessage'
         - $ref: '#/components/schemas/ProbeMessage'
+        - $ref: '#/components/schemas/PingMessage'
+    PingMessage:
+      type: object
+      description: Tests a silent connection.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ping] }
+        id: { type: integer }
     SubscriptionMessage:
       type: object
       required: [type, channel]

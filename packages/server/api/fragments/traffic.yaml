@@ -71,7 +71,8 @@ components:
         roadClass: { $ref: '#/components/schemas/RoadClass' }
     TrafficMap:
       type: object
-      required: [lines, regions, asOf, isOfficialDataDelayed]
+      description: '`regionBounds` is the area of `regions`, for `GET /incidents`.'
+      required: [lines, regions, regionBounds, asOf, isOfficialDataDelayed]
       properties:
         lines:
           type: array
@@ -81,5 +82,6 @@ components:
           type: array
           description: The regions of the viewport, for `incidents:{region}`. Empty outside the coverage area.
           items: { type: string }
+        regionBounds: { $ref: '#/components/schemas/Bounds' }
         asOf: { type: string, format: date-time }
         isOfficialDataDelayed: { type: boolean }
