@@ -35,7 +35,7 @@ export type * from './types';
 export type * from './views';
 
 export interface PlatformServices {
-  /** Origin of the server without a trailing slash: `https://api.example.com`. */
+  /** Base URL of the server, without a trailing slash. It can have a path. */
   apiUrl: string;
   appLifecycle: AppLifecycle;
   audioPlayer: AudioPlayer;

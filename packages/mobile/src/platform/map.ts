@@ -90,7 +90,7 @@ export interface MapViewProps {
   /** Whether the user can pan and zoom; true by default. */
   isInteractive?: boolean;
   accessibilityLabel?: string;
-  /** The map fills its parent unless this gives it a size. */
+  /** Without a style the map is positioned to fill its parent. */
   style?: StyleProp<ViewStyle>;
   /** Not called for a press on a marker or line that has its own `onPress`. */
   onPress?: (point: LatLng) => void;

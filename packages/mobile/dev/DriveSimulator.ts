@@ -1,0 +1,93 @@
+// A car that reports a GPS fix once per second of the given clock.
+
+import { movePoint, MPH_PER_METER_PER_SECOND } from '../src/helpers/geometry';
+import {
+  decodePolyline,
+  getBearingAtOffset,
+  getPointAtOffset,
+  measureLine,
+} from '../src/helpers/polyline';
+import { HOUR_MS } from '../src/helpers/time';
+import type { Clock, LatLng } from '../src/platform';
+import type { FakeLocationProvider } from './fakes/FakeLocationProvider';
+
+export const FIX_INTERVAL_MS = 1000;
+
+/** Where the car is parked at first, in Chandler. */
+export const HOME: LatLng = { lat: 33.301, lng: -111.859 };
+
+export class DriveSimulator {
+  /** The speed at which the car moves until it reaches `stopOffsetMi`. */
+  mph = 0;
+  offsetMi = 0;
+  stopOffsetMi = Infinity;
+  /** While true the car heads away to the right; afterwards it drives back. */
+  isLeavingRoute = false;
+  /** Without GPS the car keeps moving and reports nothing. */
+  hasGps = true;
+  private line = measureLine([HOME]);
+  private lateralMi = 0;
+
+  constructor(
+    clock: Clock,
+    private readonly location: FakeLocationProvider
+  ) {
+    clock.setInterval(() => this.step(), FIX_INTERVAL_MS);
+    this.reportFix(0, 0);
+  }
+
+  get lengthMi(): number {
+    return this.line.lengthMi;
+  }
+
+  get remainingMi(): number {
+    return Math.min(this.stopOffsetMi, this.lengthMi) - this.offsetMi;
+  }
+
+  parkAt(point: LatLng): void {
+    this.setPath([point], 0);
+  }
+
+  /** Parks the car `offsetMi` along an encoded polyline. */
+  parkOn(geometry: string, offsetMi = 0): void {
+    this.setPath(decodePolyline(geometry), offsetMi);
+  }
+
+  private setPath(points: LatLng[], offsetMi: number): void {
+    this.line = measureLine(points);
+    this.offsetMi = offsetMi;
+    this.stopOffsetMi = Infinity;
+    this.mph = 0;
+    this.isLeavingRoute = false;
+    this.lateralMi = 0;
+    this.reportFix(0, 0);
+  }
+
+  private step(): void {
+    const stepMi = (this.mph * FIX_INTERVAL_MS) / HOUR_MS;
+    if (this.isLeavingRoute) {
+      this.lateralMi += stepMi;
+      this.reportFix(this.mph, 90);
+    } else if (this.lateralMi > 0) {
+      this.lateralMi = Math.max(0, this.lateralMi - stepMi);
+      this.reportFix(this.mph, -90);
+    } else {
+      const distanceMi = Math.max(0, Math.min(stepMi, this.remainingMi));
+      this.offsetMi += distanceMi;
+      this.reportFix((distanceMi * HOUR_MS) / FIX_INTERVAL_MS, 0);
+    }
+  }
+
+  private reportFix(mph: number, turnDeg: number): void {
+    if (!this.hasGps) {
+      return;
+    }
+    const bearingDeg = getBearingAtOffset(this.line, this.offsetMi);
+    const pathPoint = getPointAtOffset(this.line, this.offsetMi);
+    this.location.emitFix({
+      ...movePoint(pathPoint, bearingDeg + 90, this.lateralMi),
+      speedMps: mph / MPH_PER_METER_PER_SECOND,
+      headingDeg: this.lengthMi > 0 ? (bearingDeg + turnDeg + 360) % 360 : null,
+    });
+  }
+}

@@ -1,0 +1,36 @@
+// Splits map lines into the strokes that draw them.
+
+import type { MapLine } from './map';
+
+/** How far a casing extends on each side of its line. */
+const CASING_WIDTH = 1.5;
+
+export interface MapStroke {
+  key: string;
+  line: MapLine;
+  color: string;
+  width: number;
+}
+
+/** Returns strokes bottom first: per `zIndex`, the casings, then the lines. */
+export function createStrokes(lines: MapLine[]): MapStroke[] {
+  const casings = lines.flatMap(line =>
+    line.casingColor === undefined
+      ? []
+      : {
+          key: `casing:${line.id}`,
+          line,
+          color: line.casingColor,
+          width: line.width + 2 * CASING_WIDTH,
+        }
+  );
+  const fills = lines.map(line => ({
+    key: `line:${line.id}`,
+    line,
+    color: line.color,
+    width: line.width,
+  }));
+  return [...casings, ...fills].sort(
+    (a, b) => (a.line.zIndex ?? 0) - (b.line.zIndex ?? 0)
+  );
+}
