@@ -14,6 +14,7 @@ import {
 } from './fakeDevice';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakePushService } from './FakePushService';
+import { FakeSocketServer } from './FakeSocketServer';
 import { FakeSpeaker } from './FakeSpeaker';
 import { FakeKeyValueStore, FakeTokenStore } from './fakeStorage';
 import {
@@ -29,6 +30,7 @@ export * from './FakeClock';
 export * from './fakeDevice';
 export * from './FakeLocationProvider';
 export * from './FakePushService';
+export * from './FakeSocketServer';
 export * from './FakeSpeaker';
 export * from './fakeStorage';
 export * from './fakeViews';
@@ -36,7 +38,8 @@ export * from './fakeViews';
 export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
 export function createFakePlatform(clock = new FakeClock()) {
-  return {
+  const socketServer = new FakeSocketServer();
+  const platform = {
     apiUrl: 'http://127.0.0.1:0',
     appLifecycle: new FakeAppLifecycle(),
     audioPlayer: new FakeAudioPlayer(),
@@ -49,6 +52,7 @@ export function createFakePlatform(clock = new FakeClock()) {
     keepAwake: new FakeKeepAwake(),
     keyValueStore: new FakeKeyValueStore(),
     location: new FakeLocationProvider(clock),
+    openSocket: socketServer.openSocket,
     push: new FakePushService(),
     speaker: new FakeSpeaker(),
     tokenStore: new FakeTokenStore(),
@@ -59,4 +63,5 @@ export function createFakePlatform(clock = new FakeClock()) {
     StatusBar: FakeStatusBar,
     TimePicker: FakePicker,
   } satisfies PlatformServices;
+  return { ...platform, socketServer };
 }

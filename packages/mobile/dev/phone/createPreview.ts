@@ -2,6 +2,7 @@
 // panel and the Playwright tests use.
 
 import type { PermissionStatus, PlatformServices } from '../../src/platform';
+import { openWebSocket } from '../../src/platform/socket';
 import { API_PATH } from '../devApi';
 import { DriveSimulator } from '../DriveSimulator';
 import { createFakePlatform } from '../fakes';
@@ -41,6 +42,7 @@ export function createPreview(clock: DevClock) {
     fileExporter,
     imagePicker,
     keyValueStore,
+    openSocket: openWebSocket,
     speaker: new BrowserSpeaker(clock),
     tokenStore,
     DatePicker: BrowserDatePicker,

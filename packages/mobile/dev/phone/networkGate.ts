@@ -1,8 +1,7 @@
-// Cuts the app's requests and sockets while the fake connectivity is offline.
+// Cuts the app's requests while the fake connectivity is offline.
 // The dev clock and the base map use `fetch` and keep working.
 
 import type { Connectivity } from '../../src/platform';
-import { API_PATH } from '../devApi';
 
 export function installNetworkGate(connectivity: Connectivity): void {
   window.XMLHttpRequest = class extends XMLHttpRequest {
@@ -12,23 +11,6 @@ export function installNetworkGate(connectivity: Connectivity): void {
       } else {
         setTimeout(() => this.dispatchEvent(new ProgressEvent('error')));
       }
-    }
-  };
-
-  window.WebSocket = class extends WebSocket {
-    constructor(url: string | URL, protocols?: string | string[]) {
-      super(url, protocols);
-      if (!new URL(this.url).pathname.startsWith(API_PATH)) {
-        return;
-      }
-      const closeIfOffline = () => {
-        if (!connectivity.isOnline()) {
-          this.close();
-        }
-      };
-      const unsubscribe = connectivity.onOnlineChange(closeIfOffline);
-      this.addEventListener('close', unsubscribe);
-      closeIfOffline();
     }
   };
 }

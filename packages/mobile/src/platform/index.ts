@@ -15,6 +15,7 @@ import type {
 import type { LocationProvider } from './location';
 import type { MapViewProps } from './map';
 import type { PushService } from './push';
+import type { OpenSocket } from './socket';
 import type { KeyValueStore, TokenStore } from './storage';
 import type {
   DatePickerProps,
@@ -30,6 +31,7 @@ export type * from './device';
 export type * from './location';
 export * from './map';
 export type * from './push';
+export type * from './socket';
 export type * from './storage';
 export type * from './types';
 export type * from './views';
@@ -48,6 +50,7 @@ export interface PlatformServices {
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   location: LocationProvider;
+  openSocket: OpenSocket;
   push: PushService;
   speaker: Speaker;
   tokenStore: TokenStore;
