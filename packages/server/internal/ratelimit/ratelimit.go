@@ -39,9 +39,7 @@ func NewLimiter(client *redis.Client, prefix string, clock clockwork.Clock) *Lim
 // returns a 429 error with a retry delay when it exceeds rule. The subject is stored hashed.
 func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) error {
 	now := l.clock.Now()
-	windowStart := now.Truncate(rule.Window)
-	key := fmt.Sprintf("%s:ratelimit:%s:%d:%x", l.prefix, rule.Name, windowStart.Unix(), sha256.Sum256([]byte(subject)))
-
+	key := l.formatKey(rule, subject, now)
 	pipeline := l.client.TxPipeline()
 	requestCount := pipeline.Incr(ctx, key)
 	pipeline.Expire(ctx, key, rule.Window)
@@ -51,8 +49,18 @@ func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) e
 	if requestCount.Val() <= int64(rule.Limit) {
 		return nil
 	}
-	retryAfter := windowStart.Add(rule.Window).Sub(now)
+	retryAfter := now.Truncate(rule.Window).Add(rule.Window).Sub(now)
 	return apperror.RateLimited(CodeRateLimited, "Too many tries. "+describeDelay(retryAfter), retryAfter)
+}
+
+// ResetCount forgets the requests of subject in the current window.
+func (l *Limiter) ResetCount(ctx context.Context, rule Rule, subject string) error {
+	return l.client.Del(ctx, l.formatKey(rule, subject, l.clock.Now())).Err()
+}
+
+func (l *Limiter) formatKey(rule Rule, subject string, now time.Time) string {
+	windowStart := now.Truncate(rule.Window).Unix()
+	return fmt.Sprintf("%s:ratelimit:%s:%d:%x", l.prefix, rule.Name, windowStart, sha256.Sum256([]byte(subject)))
 }
 
 func describeDelay(delay time.Duration) string {

@@ -1,0 +1,10 @@
+package app
+
+type incidentServices struct{}
+
+func (a *App) createIncidentServices() error {
+	return nil
+}
+
+func (a *App) connectIncidentServices() {
+}

@@ -1,0 +1,10 @@
+package app
+
+type roadServices struct{}
+
+func (a *App) createRoadServices() error {
+	return nil
+}
+
+func (a *App) connectRoadServices() {
+}

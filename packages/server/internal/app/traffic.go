@@ -1,0 +1,10 @@
+package app
+
+type trafficServices struct{}
+
+func (a *App) createTrafficServices() error {
+	return nil
+}
+
+func (a *App) connectTrafficServices() {
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// AdHandlers serves the ad operations.
+type AdHandlers struct{}

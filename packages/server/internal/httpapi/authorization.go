@@ -1,0 +1,92 @@
+package httpapi
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/adaptor"
+
+	"covey.app/server/internal/account"
+	"covey.app/server/internal/apperror"
+	"covey.app/server/internal/ratelimit"
+)
+
+type identityKey struct{}
+
+var errWrongRole = apperror.Forbidden("forbidden", "Your account doesn't have access to this.")
+
+// rateLimitedPaths are counted per client address. A refresh is not: its token cannot be
+// guessed, and a mobile carrier puts many phones behind one address.
+var rateLimitedPaths = []string{"/auth/signup", "/auth/login", "/auth/magic", "/auth/magic/redeem"}
+
+// getUser returns the caller of an operation that requires a token.
+func getUser(ctx context.Context) account.User { return getIdentity(ctx).User }
+
+func getIdentity(ctx context.Context) account.Identity {
+	return ctx.Value(identityKey{}).(account.Identity)
+}
+
+// newAuthorizationMiddleware enforces each operation's `security` before its body is parsed.
+// The scopes of bearerAuth are the allowed roles; no scope allows every signed-in user.
+func newAuthorizationMiddleware(operations routers.Router, deps Dependencies) fiber.Handler {
+	authRule := ratelimit.Rule{Name: "auth", Limit: deps.AuthRateLimitPerMinute, Window: time.Minute}
+	return func(c fiber.Ctx) error {
+		route, err := findOperation(c, operations)
+		if err != nil {
+			return err
+		}
+		c.Locals(operationIDKey{}, route.Operation.OperationID)
+		if slices.Contains(rateLimitedPaths, route.Path) {
+			if err := deps.Limiter.CountRequest(c.Context(), authRule, c.IP()); err != nil {
+				return err
+			}
+		}
+
+		requirements := *cmp.Or(route.Operation.Security, &route.Spec.Security)
+		if len(requirements) == 0 {
+			if len(c.Request().Body()) > MaxAnonymousBodyBytes {
+				return fiber.ErrRequestEntityTooLarge
+			}
+			return c.Next()
+		}
+		identity, err := deps.Accounts.Authenticate(c.Context(), getBearerToken(c))
+		if err != nil {
+			return err
+		}
+		roles := requirements[0]["bearerAuth"]
+		if len(roles) > 0 && !slices.Contains(roles, string(identity.User.Role)) {
+			return errWrongRole
+		}
+		c.SetContext(context.WithValue(c.Context(), identityKey{}, identity))
+		return c.Next()
+	}
+}
+
+func findOperation(c fiber.Ctx, operations routers.Router) (*routers.Route, error) {
+	request, err := adaptor.ConvertRequest(c, false)
+	if err != nil {
+		return nil, fiber.ErrBadRequest
+	}
+	route, _, err := operations.FindRoute(request)
+	if errors.Is(err, routers.ErrMethodNotAllowed) {
+		return nil, fiber.ErrMethodNotAllowed
+	}
+	if err != nil {
+		return nil, fiber.ErrNotFound
+	}
+	return route, nil
+}
+
+func getBearerToken(c fiber.Ctx) string {
+	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return token
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// CommunityHandlers serves the community operations.
+type CommunityHandlers struct{}

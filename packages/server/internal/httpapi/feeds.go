@@ -1,0 +1,4 @@
+package httpapi
+
+// FeedHandlers serves the feed operations.
+type FeedHandlers struct{}

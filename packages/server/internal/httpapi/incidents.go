@@ -1,0 +1,4 @@
+package httpapi
+
+// IncidentHandlers serves the incident operations.
+type IncidentHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ModerationHandlers serves the moderation operations.
+type ModerationHandlers struct{}

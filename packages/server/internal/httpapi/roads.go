@@ -1,0 +1,4 @@
+package httpapi
+
+// RoadHandlers serves the road operations.
+type RoadHandlers struct{}

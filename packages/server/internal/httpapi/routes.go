@@ -1,0 +1,4 @@
+package httpapi
+
+// RouteHandlers serves the route operations.
+type RouteHandlers struct{}

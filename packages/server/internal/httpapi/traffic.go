@@ -1,0 +1,4 @@
+package httpapi
+
+// TrafficHandlers serves the traffic operations.
+type TrafficHandlers struct{}

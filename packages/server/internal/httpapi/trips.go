@@ -1,0 +1,4 @@
+package httpapi
+
+// TripHandlers serves the trip operations.
+type TripHandlers struct{}

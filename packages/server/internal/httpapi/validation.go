@@ -1,0 +1,141 @@
+package httpapi
+
+import (
+	"cmp"
+	"fmt"
+	"strconv"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gofiber/fiber/v3"
+	fibermiddleware "github.com/oapi-codegen/fiber-v3-middleware"
+
+	"covey.app/server/internal/apperror"
+)
+
+const (
+	maxFieldErrorCount = 20
+	bodyField          = "body"
+
+	invalidRequestMessage   = "Some of that isn't valid. Check it and try again."
+	invalidValueMessage     = "This value isn't valid."
+	invalidCharacterMessage = "This has a character that can't be used."
+)
+
+// fieldErrors holds one sentence per invalid field, by the field's dotted path.
+type fieldErrors map[string]string
+
+// newValidationMiddleware checks parameters and bodies against api/openapi.yaml.
+func newValidationMiddleware(operations routers.Router) fiber.Handler {
+	options := &fibermiddleware.Options{
+		Options: openapi3filter.Options{MultiError: true, AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+		MultiErrorHandler: func(failures openapi3.MultiError) error {
+			fields := fieldErrors{}
+			fields.addValidationError("", failures)
+			return fields.toError()
+		},
+	}
+	return func(c fiber.Ctx) error {
+		// A compressed body could expand past the size limits.
+		if c.Get(fiber.HeaderContentEncoding) != "" {
+			return fiber.ErrUnsupportedMediaType
+		}
+		if err := fibermiddleware.ValidateRequestFromContext(c, operations, options); err != nil {
+			return err
+		}
+		fields := fieldErrors{}
+		for name, value := range c.RequestCtx().QueryArgs().All() {
+			fields.addUnstorableText(string(name), string(value))
+		}
+		// A binary body, such as an image, is validated as one string.
+		if body, _ := fibermiddleware.ValidatedBody(c); !isString(body) {
+			fields.addUnstorableText("", body)
+		}
+		if len(fields) > 0 {
+			return fields.toError()
+		}
+		return c.Next()
+	}
+}
+
+func isString(value any) bool {
+	_, ok := value.(string)
+	return ok
+}
+
+func (f fieldErrors) toError() error {
+	result := apperror.Invalid(apperror.CodeInvalidRequest, invalidRequestMessage)
+	result.FieldErrors = f
+	return result
+}
+
+func (f fieldErrors) addMessage(path, message string) {
+	if len(f) < maxFieldErrorCount {
+		f[cmp.Or(path, bodyField)] = message
+	}
+}
+
+func (f fieldErrors) addValidationError(path string, err error) {
+	switch failure := err.(type) { //nolint:errorlint // Walks the error tree one level at a time.
+	case openapi3.MultiError:
+		for _, child := range failure {
+			f.addValidationError(path, child)
+		}
+	case *openapi3filter.RequestError:
+		if failure.Parameter != nil {
+			path = failure.Parameter.Name
+		}
+		f.addValidationError(path, failure.Err)
+	case *openapi3.SchemaError:
+		f.addMessage(joinPath(path, strings.Join(failure.JSONPointer(), ".")), describeSchemaError(failure))
+	default:
+		f.addMessage(path, invalidValueMessage)
+	}
+}
+
+// addUnstorableText finds the strings that PostgreSQL refuses: invalid UTF-8 and U+0000.
+func (f fieldErrors) addUnstorableText(path string, value any) {
+	switch typed := value.(type) {
+	case string:
+		if strings.ContainsRune(typed, 0) || !utf8.ValidString(typed) {
+			f.addMessage(path, invalidCharacterMessage)
+		}
+	case []any:
+		for index, item := range typed {
+			f.addUnstorableText(joinPath(path, strconv.Itoa(index)), item)
+		}
+	case map[string]any:
+		for name, item := range typed {
+			f.addUnstorableText(joinPath(path, name), item)
+		}
+	}
+}
+
+func joinPath(parent, child string) string { return strings.Trim(parent+"."+child, ".") }
+
+func describeSchemaError(failure *openapi3.SchemaError) string {
+	schema := failure.Schema
+	switch {
+	case failure.SchemaField == "required", failure.SchemaField == "minLength" && schema.MinLength == 1:
+		return "This is required."
+	case failure.SchemaField == "minLength":
+		return fmt.Sprintf("Use at least %d characters.", schema.MinLength)
+	case failure.SchemaField == "maxLength":
+		return fmt.Sprintf("Use at most %d characters.", *schema.MaxLength)
+	case failure.SchemaField == "minimum":
+		return fmt.Sprintf("Must be at least %v.", *schema.Min)
+	case failure.SchemaField == "maximum":
+		return fmt.Sprintf("Must be at most %v.", *schema.Max)
+	case failure.SchemaField == "minItems":
+		return fmt.Sprintf("Choose at least %d.", schema.MinItems)
+	case failure.SchemaField == "maxItems":
+		return fmt.Sprintf("Choose at most %d.", *schema.MaxItems)
+	case failure.SchemaField == "enum":
+		return fmt.Sprintf("Must be one of %v.", schema.Enum)
+	default:
+		return invalidValueMessage
+	}
+}
