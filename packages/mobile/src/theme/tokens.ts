@@ -12,7 +12,7 @@ export const opacity = { pressed: 0.6, disabled: 0.45 };
 
 /** Values for the `boxShadow` style. */
 export const shadow = {
-  card: '0 1px 3px rgba(17, 17, 20, 0.08)',
+  card: '0 1px 3px rgba(17, 17, 20, 0.08), 0 0 0 0.5px rgba(17, 17, 20, 0.05)',
   floating: '0 2px 10px rgba(17, 17, 20, 0.18)',
   sheet: '0 -2px 16px rgba(17, 17, 20, 0.14)',
 };

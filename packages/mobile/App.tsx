@@ -1,0 +1,16 @@
+// The app. An entry point hands in the services of the phone, or fakes of them.
+import { AppProviders } from './src/context/AppProviders';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { PlatformServices } from './src/platform';
+
+interface AppProps {
+  platform: PlatformServices;
+}
+
+export function App({ platform }: AppProps) {
+  return (
+    <AppProviders platform={platform}>
+      <RootNavigator />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,13 @@
+// A route's delay against its usual time, or that it is closed.
+import { describeDelay } from '../helpers/routeRanking';
+import type { Schemas } from '../services/schemas';
+import { Badge } from './Badge';
+
+interface DelayBadgeProps {
+  route: Pick<Schemas['Route'], 'delayMin' | 'isClosed'>;
+}
+
+export function DelayBadge({ route }: DelayBadgeProps) {
+  if (route.isClosed) return <Badge label="Road closed" tone="danger" />;
+  return <Badge {...describeDelay(route.delayMin)} />;
+}

@@ -1,0 +1,11 @@
+// Delays a changing value, so that typing does not send a request per key.
+import { useEffect, useState } from 'react';
+
+export function useDebouncedValue<Value>(value: Value, delayMs = 200): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}

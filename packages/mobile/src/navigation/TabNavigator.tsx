@@ -1,0 +1,56 @@
+// The three tabs.
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import Map from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { typography, useTheme } from '../theme';
+import { SettingsTab } from './accountScreens';
+import { TrafficTab } from './incidentScreens';
+import { HomeTab } from './routeScreens';
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 54;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function buildTabOptions(Glyph: LucideIcon): BottomTabNavigationOptions {
+  return { tabBarIcon: ({ color }) => <Glyph size={24} color={color} /> };
+}
+
+export function TabNavigator() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.micro,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeTab}
+        options={buildTabOptions(House)}
+      />
+      <Tab.Screen
+        name="Traffic"
+        component={TrafficTab}
+        options={buildTabOptions(Map)}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsTab}
+        options={buildTabOptions(Settings)}
+      />
+    </Tab.Navigator>
+  );
+}
