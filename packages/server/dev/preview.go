@@ -1,0 +1,5 @@
+package main
+
+// registerPreviewRoutes adds the endpoints of the browser preview.
+func (s *devServer) registerPreviewRoutes() {
+}
