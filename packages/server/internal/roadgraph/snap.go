@@ -11,6 +11,9 @@ import (
 // oppositeHeadingPenaltyMi is the distance that Snap adds to a segment that runs against the heading.
 const oppositeHeadingPenaltyMi = 150 / geo.MetersPerMile
 
+// MaxRoadDistanceMi is how far from a road a waypoint or a labeled point can be.
+const MaxRoadDistanceMi = 1.5
+
 // Position is a point on a segment. OffsetMi is measured from the segment's start.
 type Position struct {
 	Segment *Segment
@@ -79,4 +82,23 @@ func (n *Network) FindInBounds(bounds geo.Bounds) []*Segment {
 		}
 	}
 	return segments
+}
+
+// nearestRadiiMi are the radii that FindNearest tries in turn.
+var nearestRadiiMi = []float64{0.02, 0.1, 0.4, MaxRoadDistanceMi}
+
+// FindNearest returns the nearest position on a segment that isAccepted, with
+// ErrOutsideCoverage or ErrNoRoadNearby when there is none.
+func (n *Network) FindNearest(point geo.Point, isAccepted func(*Segment) bool) (Position, error) {
+	if !n.Covers(point) {
+		return Position{}, ErrOutsideCoverage
+	}
+	for _, radiusMi := range nearestRadiiMi {
+		for _, position := range n.FindNearby(point, radiusMi) {
+			if isAccepted(position.Segment) {
+				return position, nil
+			}
+		}
+	}
+	return Position{}, ErrNoRoadNearby
 }

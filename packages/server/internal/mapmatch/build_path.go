@@ -1,0 +1,50 @@
+package mapmatch
+
+import (
+	"covey.app/server/internal/geo"
+	"covey.app/server/internal/roadgraph"
+)
+
+// buildPath joins the position chosen for each observation.
+func buildPath(search *localSearch, positions []roadgraph.Position, observations []observation) roadgraph.Path {
+	var builder roadgraph.PathBuilder
+	// The open span runs from startMi to endMi on segment. It never shrinks, so backward noise adds no distance.
+	var segment *roadgraph.Segment
+	var startMi, endMi float64
+	closeSpan := func() {
+		if segment != nil {
+			builder.AddSegment(segment, startMi, endMi)
+		}
+	}
+
+	for index, position := range positions {
+		if segment == nil || position.Segment == nil {
+			closeSpan()
+			if position.Segment == nil {
+				builder.AddPoint(position.Point)
+			}
+			segment, startMi, endMi = position.Segment, position.OffsetMi, position.OffsetMi
+			continue
+		}
+		straightMi := geo.DistanceMi(observations[index-1].point, observations[index].point)
+		move, _ := search.findMove(positions[index-1], position, straightMi)
+		switch {
+		case move.isDirect && move.hasUTurn:
+			endMi = max(endMi, segment.LengthMi-position.OffsetMi)
+			closeSpan()
+			startMi = max(0, segment.LengthMi-endMi)
+			segment, endMi = position.Segment, max(startMi, position.OffsetMi)
+		case move.isDirect:
+			endMi = max(endMi, position.OffsetMi)
+		default:
+			endMi = segment.LengthMi
+			closeSpan()
+			for _, between := range search.listSegments(position.Segment.From) {
+				builder.AddSegment(between, 0, between.LengthMi)
+			}
+			segment, startMi, endMi = position.Segment, 0, position.OffsetMi
+		}
+	}
+	closeSpan()
+	return builder.Build()
+}

@@ -1,0 +1,89 @@
+package roadgraph
+
+import (
+	"bytes"
+	"context"
+	"encoding/gob"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"gorm.io/gorm"
+)
+
+// reloadInterval is how often a node checks for a newer import.
+const reloadInterval = 2 * time.Second
+
+// storedGraph is the gob-encoded value of road_networks.graph.
+type storedGraph struct {
+	Metadata     Metadata
+	Segments     []Segment
+	Restrictions [][]SegmentIndex
+}
+
+// SaveNetwork replaces the stored network in one transaction and returns its version.
+func SaveNetwork(ctx context.Context, db *gorm.DB, network *Network) (int64, error) {
+	var graph bytes.Buffer
+	if err := gob.NewEncoder(&graph).Encode(storedGraph{network.Metadata, network.segments, network.restrictions}); err != nil {
+		return 0, fmt.Errorf("encode road network: %w", err)
+	}
+	var version int64
+	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// The lock serializes imports and does not block readers.
+		if err := tx.Exec("LOCK TABLE road_networks IN EXCLUSIVE MODE").Error; err != nil {
+			return err
+		}
+		if err := tx.Exec("DELETE FROM road_networks").Error; err != nil {
+			return err
+		}
+		return tx.Raw("INSERT INTO road_networks (name, graph) VALUES (@name, @graph) RETURNING version",
+			map[string]any{"name": network.Name, "graph": graph.Bytes()}).Scan(&version).Error
+	})
+	if err != nil {
+		return 0, fmt.Errorf("save road network: %w", err)
+	}
+	return version, nil
+}
+
+// FindStoredName returns the name of the stored network, or "" before the first import.
+func FindStoredName(ctx context.Context, db *gorm.DB) (string, error) {
+	var name string
+	err := db.WithContext(ctx).Raw("SELECT name FROM road_networks").Scan(&name).Error
+	return name, err
+}
+
+// Reload replaces the current network when db holds a newer version.
+func (s *Store) Reload(ctx context.Context, db *gorm.DB) error {
+	var row struct {
+		Version int64
+		Graph   []byte
+	}
+	err := db.WithContext(ctx).Raw("SELECT version, graph FROM road_networks WHERE version > ?", s.Current().Version).Scan(&row).Error
+	if err != nil {
+		return fmt.Errorf("read road network: %w", err)
+	}
+	if row.Version == 0 {
+		return nil
+	}
+	var graph storedGraph
+	if err := gob.NewDecoder(bytes.NewReader(row.Graph)).Decode(&graph); err != nil {
+		return fmt.Errorf("decode road network version %d: %w", row.Version, err)
+	}
+	graph.Metadata.Version = row.Version
+	s.Replace(ctx, newNetwork(graph.Metadata, graph.Segments, graph.Restrictions))
+	return nil
+}
+
+// WatchImports calls Reload periodically until ctx ends.
+func (s *Store) WatchImports(ctx context.Context, db *gorm.DB, logger *slog.Logger) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(reloadInterval):
+			if err := s.Reload(ctx, db); err != nil && ctx.Err() == nil {
+				logger.Error("reload road network", "error", err)
+			}
+		}
+	}
+}

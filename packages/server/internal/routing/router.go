@@ -1,0 +1,71 @@
+package routing
+
+import (
+	"context"
+	"sync"
+	"sync/atomic"
+	"time"
+
+	"covey.app/server/internal/roadgraph"
+)
+
+// customizeInterval is the pause after a customization, in which further changes accumulate.
+const customizeInterval = 500 * time.Millisecond
+
+// Router keeps a Planner current with the network and the live conditions.
+type Router struct {
+	getConditions func() Conditions
+	planner       atomic.Pointer[Planner]
+	changes       chan struct{}
+	// mutex serializes the writers of planner.
+	mutex sync.Mutex
+}
+
+// NewRouter returns a router that follows store. It plans at free flow until
+// Run handles the first Invalidate.
+func NewRouter(store *roadgraph.Store, getConditions func() Conditions) *Router {
+	router := &Router{getConditions: getConditions, changes: make(chan struct{}, 1)}
+	router.planner.Store(NewPlanner(store.Current()))
+	store.OnChange(func(_ context.Context, network *roadgraph.Network) {
+		planner := NewPlanner(network)
+		router.mutex.Lock()
+		defer router.mutex.Unlock()
+		router.planner.Store(planner)
+		router.Invalidate()
+	})
+	return router
+}
+
+// GetPlanner returns the latest planner.
+func (r *Router) GetPlanner() *Planner { return r.planner.Load() }
+
+// Invalidate notes that the conditions changed. It never blocks.
+func (r *Router) Invalidate() {
+	select {
+	case r.changes <- struct{}{}:
+	default:
+	}
+}
+
+// Run applies the conditions after each Invalidate, until ctx ends.
+func (r *Router) Run(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-r.changes:
+			r.applyConditions()
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(customizeInterval):
+		}
+	}
+}
+
+func (r *Router) applyConditions() {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.planner.Store(r.planner.Load().WithConditions(r.getConditions()))
+}

@@ -1,0 +1,59 @@
+package routing
+
+import (
+	"errors"
+	"fmt"
+	"slices"
+
+	"covey.app/server/internal/apperror"
+	"covey.app/server/internal/geo"
+	"covey.app/server/internal/roadgraph"
+)
+
+const (
+	// carriagewayGapMi is how much farther than the nearest road its other carriageway can be.
+	carriagewayGapMi = 60 / geo.MetersPerMile
+	// tieDistanceMi admits every road of a junction that a waypoint is on.
+	tieDistanceMi = 3 / geo.MetersPerMile
+	// streetPreferenceMi is how much farther a street can be than a freeway and still take a start or an end.
+	streetPreferenceMi = 40 / geo.MetersPerMile
+	maxCandidateCount  = 12
+)
+
+// snapWaypoints returns, for each waypoint, the positions that can stand for it.
+func snapWaypoints(network *roadgraph.Network, waypoints []geo.Point) ([][]roadgraph.Position, error) {
+	candidates := make([][]roadgraph.Position, len(waypoints))
+	for index, waypoint := range waypoints {
+		nearest, err := network.FindNearest(waypoint, func(segment *roadgraph.Segment) bool { return segment.IsConnected })
+		if err != nil {
+			if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+				err = refusal.WithField(fmt.Sprintf("waypoints.%d", index))
+			}
+			return nil, err
+		}
+		candidates[index] = listCandidates(network, waypoint, nearest, index == 0 || index == len(waypoints)-1)
+	}
+	return candidates, nil
+}
+
+// listCandidates returns both directions of the nearest road, so that the search picks the side.
+func listCandidates(network *roadgraph.Network, waypoint geo.Point, nearest roadgraph.Position, isPathEnd bool) []roadgraph.Position {
+	positions := slices.DeleteFunc(network.FindNearby(waypoint, nearest.DistanceMi+carriagewayGapMi), func(position roadgraph.Position) bool {
+		return !position.Segment.IsConnected
+	})
+	if isPathEnd && nearest.DistanceMi > tieDistanceMi {
+		// A place beside a freeway is reached from a street.
+		street := slices.IndexFunc(positions, func(position roadgraph.Position) bool { return !position.Segment.Road.IsFreewayOrRamp() })
+		if street >= 0 && positions[street].DistanceMi <= nearest.DistanceMi+streetPreferenceMi {
+			nearest, positions = positions[street], positions[street:]
+		}
+	}
+	positions = slices.DeleteFunc(positions, func(position roadgraph.Position) bool {
+		road, nearestRoad := position.Segment.Road, nearest.Segment.Road
+		isOtherCarriageway := road.Name == nearestRoad.Name && road.Class == nearestRoad.Class &&
+			position.Segment.Reverse == roadgraph.NoSegment &&
+			geo.HeadingDifferenceDeg(position.HeadingDeg, nearest.HeadingDeg) > 135
+		return !isOtherCarriageway && geo.DistanceMi(position.Point, nearest.Point) > tieDistanceMi
+	})
+	return positions[:min(len(positions), maxCandidateCount)]
+}
