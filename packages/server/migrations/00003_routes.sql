@@ -16,23 +16,26 @@ CREATE TABLE routes (
     mode            text NOT NULL CHECK (mode IN ('planned', 'recorded')),
     segment_ids     text[] NOT NULL,
     geometry        text NOT NULL,
+    -- The geometry as the user saved it; every rematch starts from it.
+    saved_geometry  text NOT NULL,
     waypoints       jsonb NOT NULL,
     length_mi       double precision NOT NULL,
     -- The road network that segment_ids belong to.
     network_version bigint NOT NULL,
-    -- Trips that started earlier drove another path.
+    -- Trips that ended earlier drove another path.
     path_changed_at timestamptz NOT NULL,
     created_at      timestamptz NOT NULL,
     updated_at      timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX routes_user_id_name ON routes (user_id, lower(name));
 CREATE INDEX routes_group_id ON routes (group_id);
+CREATE INDEX routes_network_version ON routes (network_version);
 CREATE INDEX routes_segment_ids ON routes USING gin (segment_ids);
 
 CREATE TABLE departure_reminders (
     id       uuid PRIMARY KEY,
     route_id uuid NOT NULL REFERENCES routes (id) ON DELETE CASCADE,
-    weekdays integer[] NOT NULL,
+    weekdays jsonb NOT NULL,
     time     text NOT NULL
 );
 CREATE INDEX departure_reminders_route_id ON departure_reminders (route_id);

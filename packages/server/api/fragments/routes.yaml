@@ -15,7 +15,7 @@ paths:
     post:
       operationId: createRoute
       summary: Saves a route.
-      description: 'Error codes: `route_name_taken`, `route_limit_reached`, `invalid_path`.'
+      description: 'Error codes: `route_name_taken`, `route_limit_reached`, `outside_coverage`, `unknown_segment`, `segments_disconnected`, `geometry_mismatch`.'
       requestBody:
         required: true
         content:

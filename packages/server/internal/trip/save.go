@@ -1,0 +1,84 @@
+package trip
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"covey.app/server/internal/account"
+	"covey.app/server/internal/api"
+)
+
+// SaveTrip registers, renews, reroutes or ends a trip. An open trip closes the user's other open
+// trip. A trip that the app has ended is returned unchanged.
+func (s *Service) SaveTrip(ctx context.Context, userID, tripID uuid.UUID, input api.TripInput) (Trip, error) {
+	trip, err := s.parseTrip(userID, tripID, input)
+	if err != nil {
+		return Trip{}, err
+	}
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
+		var stored Trip
+		result := tx.Find(&stored, "id = ? AND user_id = ?", tripID, userID)
+		if result.Error != nil || stored.ActualMin != nil {
+			return result.Error
+		}
+		if err := checkRouteOwner(tx, userID, trip.RouteID); err != nil {
+			return err
+		}
+		if trip.EndedAt == nil {
+			if err := closeOpenTrips(tx.Where("user_id = ? AND id <> ?", userID, tripID)); err != nil {
+				return err
+			}
+		}
+		if result.RowsAffected > 0 {
+			return tx.Save(&trip).Error
+		}
+		return tx.Create(&trip).Error
+	})
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		// The id belongs to another user's trip or to an anonymous one.
+		return Trip{}, errTripNotFound
+	}
+	if err != nil {
+		return Trip{}, err
+	}
+	return s.FindTrip(ctx, userID, tripID)
+}
+
+func (s *Service) parseTrip(userID, tripID uuid.UUID, input api.TripInput) (Trip, error) {
+	trip := Trip{
+		ID:           tripID,
+		UserID:       userID,
+		RouteID:      input.RouteID,
+		StartedAt:    input.StartedAt.UTC(),
+		LastActiveAt: s.clock.Now(),
+	}
+	if input.DistanceMi != nil {
+		trip.DistanceMi = *input.DistanceMi
+	}
+	if input.EndedAt == nil {
+		return trip, nil
+	}
+	duration := input.EndedAt.Sub(input.StartedAt)
+	if duration < 0 || duration > MaxDuration {
+		return Trip{}, errInvalidDuration
+	}
+	trip.EndedAt = new(input.EndedAt.UTC())
+	trip.ActualMin = new(duration.Minutes())
+	trip.IsComplete = input.CoveredShare != nil && *input.CoveredShare >= MinCompleteShare
+	return trip, nil
+}
+
+func checkRouteOwner(db *gorm.DB, userID, routeID uuid.UUID) error {
+	var routeCount int64
+	err := db.Table("routes").Where("id = ? AND user_id = ?", routeID, userID).Count(&routeCount).Error
+	if err == nil && routeCount == 0 {
+		return errRouteNotFound
+	}
+	return err
+}
