@@ -41,3 +41,4 @@ export * from './map/ThemedMap';
 export * from './map/WaypointMark';
 export * from './map/camera';
 export * from './map/overlays';
+export * from './PlaceSearch/PlaceSearch';

@@ -5,12 +5,14 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { UserSession } from '../services/SessionManager';
 import { SessionContext } from './AuthContext';
+import { RecordingProvider } from './RecordingContext';
 
 /**
  * Outermost first. The content of a modal sheet sees only the providers that
  * precede BottomSheetModalProvider, and a provider that renders one follows it.
  */
 const providers: ComponentType<PropsWithChildren>[] = [
+  RecordingProvider,
   BottomSheetModalProvider,
 ];
 

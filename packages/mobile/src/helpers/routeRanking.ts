@@ -49,12 +49,7 @@ export function listAlternates(
   route: Pick<Route, 'id' | 'groupId'>,
   routes: readonly Route[]
 ): Route[] {
-  return routes.filter(
-    other =>
-      !!route.groupId &&
-      other.groupId === route.groupId &&
-      other.id !== route.id
-  );
+  return listGroupMembers(route, routes).filter(other => other.id !== route.id);
 }
 
 /** The text and color of a delay badge. Both follow the rounded delay. */
@@ -64,4 +59,16 @@ export function describeDelay(delayMin: number): { label: string; tone: Tone } {
   const label = `+${minutes} min`;
   if (minutes < MODERATE_DELAY_MIN) return { label, tone: 'success' };
   return { label, tone: minutes < SEVERE_DELAY_MIN ? 'warning' : 'danger' };
+}
+
+/** Returns the routes of the group of `route`, itself included, oldest first. */
+export function listGroupMembers(
+  route: Pick<Route, 'id' | 'groupId'>,
+  routes: readonly Route[]
+): Route[] {
+  return routes.filter(
+    other =>
+      other.id === route.id ||
+      (!!route.groupId && other.groupId === route.groupId)
+  );
 }
