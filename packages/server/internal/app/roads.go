@@ -1,10 +1,50 @@
 package app
 
-type roadServices struct{}
+import (
+	"context"
+
+	"covey.app/server/internal/httpapi"
+	"covey.app/server/internal/roadgraph"
+	"covey.app/server/internal/roadsearch"
+	"covey.app/server/internal/routing"
+)
+
+type roadServices struct {
+	// Roads is empty until the first start step, whose load notifies the OnChange listeners.
+	Roads      *roadgraph.Store
+	Routing    *routing.Router
+	RoadSearch *roadsearch.Service
+}
 
 func (a *App) createRoadServices() error {
+	a.Roads = roadgraph.NewStore(nil)
+	a.Routing = routing.NewRouter(a.Roads, a.getRoadConditions)
+	a.RoadSearch = roadsearch.NewService(a.Roads)
 	return nil
 }
 
 func (a *App) connectRoadServices() {
+	a.handlers.RoadHandlers = httpapi.RoadHandlers{
+		Roads:   a.Roads,
+		Routing: a.Routing,
+		Search:  a.RoadSearch,
+		Limiter: a.Limiter,
+	}
+	a.OnStart(a.loadRoadNetwork)
+	a.RunInBackground(a.Routing.Run)
+	a.RunInBackground(func(ctx context.Context) { a.Roads.WatchImports(ctx, a.DB, a.Logger) })
+}
+
+func (a *App) loadRoadNetwork(ctx context.Context) error {
+	if err := a.Roads.Reload(ctx, a.DB); err != nil {
+		return err
+	}
+	if len(a.Roads.Current().Segments()) == 0 {
+		a.Logger.Warn("no road network is stored; run `covey import-roads`")
+	}
+	return nil
+}
+
+func (a *App) getRoadConditions() routing.Conditions {
+	return routing.Conditions{}
 }

@@ -122,11 +122,7 @@ func (n *Network) findCrossingStreet(candidates *spatialGrid, segment *Segment) 
 				continue
 			}
 			projection, isNearer := geo.ProjectWithin(other.Geometry, midpoint, radiusMi)
-			if !isNearer {
-				continue
-			}
-			angleDeg := geo.HeadingDifferenceDeg(headingDeg, projection.HeadingDeg)
-			if min(angleDeg, 180-angleDeg) >= minCrossingAngleDeg {
+			if isNearer && IsCrossing(headingDeg, projection.HeadingDeg) {
 				name, radiusMi = other.Road.Name, projection.DistanceMi
 			}
 		}
@@ -135,4 +131,10 @@ func (n *Network) findCrossingStreet(candidates *spatialGrid, segment *Segment) 
 		}
 	}
 	return ""
+}
+
+// IsCrossing reports whether roads with these headings cross rather than run side by side.
+func IsCrossing(firstDeg, secondDeg float64) bool {
+	angleDeg := geo.HeadingDifferenceDeg(firstDeg, secondDeg)
+	return min(angleDeg, 180-angleDeg) >= minCrossingAngleDeg
 }

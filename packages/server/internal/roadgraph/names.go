@@ -23,8 +23,18 @@ func AbbreviateWord(word string) string {
 	return word
 }
 
-// IsCompassWord reports whether word is a cardinal direction, abbreviated or not, in any case.
-func IsCompassWord(word string) bool {
+// ExpandWord returns the lowercase long form of an abbreviation, or any other word unchanged.
+func ExpandWord(word string) string {
+	for long, short := range abbreviations {
+		if strings.EqualFold(short, word) {
+			return long
+		}
+	}
+	return word
+}
+
+// isCompassWord reports whether word is a cardinal direction, abbreviated or not, in any case.
+func isCompassWord(word string) bool {
 	return slices.Contains([]string{"N", "S", "E", "W"}, strings.ToUpper(AbbreviateWord(word)))
 }
 
@@ -32,14 +42,14 @@ func IsCompassWord(word string) bool {
 // "Baseline Rd". A numbered street keeps its prefix: "N 7th St".
 func ShortenStreetName(name string) string {
 	words := strings.FieldsFunc(name, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })
-	if len(words) > 2 && IsCompassWord(words[0]) {
+	if len(words) > 2 && isCompassWord(words[0]) {
 		if unicode.IsDigit(rune(words[1][0])) {
 			words[0] = AbbreviateWord(words[0])
 		} else {
 			words = words[1:]
 		}
 	}
-	if last := len(words) - 1; last > 0 && !IsCompassWord(words[last]) {
+	if last := len(words) - 1; last > 0 && !isCompassWord(words[last]) {
 		words[last] = AbbreviateWord(words[last])
 	}
 	return strings.Join(words, " ")

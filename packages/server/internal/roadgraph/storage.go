@@ -45,15 +45,10 @@ func SaveNetwork(ctx context.Context, db *gorm.DB, network *Network) (int64, err
 	return version, nil
 }
 
-// FindStoredName returns the name of the stored network, or "" before the first import.
-func FindStoredName(ctx context.Context, db *gorm.DB) (string, error) {
-	var name string
-	err := db.WithContext(ctx).Raw("SELECT name FROM road_networks").Scan(&name).Error
-	return name, err
-}
-
 // Reload replaces the current network when db holds a newer version.
 func (s *Store) Reload(ctx context.Context, db *gorm.DB) error {
+	s.reloadMutex.Lock()
+	defer s.reloadMutex.Unlock()
 	var row struct {
 		Version int64
 		Graph   []byte

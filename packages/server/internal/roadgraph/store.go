@@ -9,6 +9,8 @@ import (
 // Store holds a node's current network. It is safe for concurrent use.
 type Store struct {
 	current atomic.Pointer[Network]
+	// reloadMutex keeps two Reload calls from loading one version. It is taken before mutex.
+	reloadMutex sync.Mutex
 	// mutex guards listeners and serializes Replace.
 	mutex     sync.Mutex
 	listeners []func(context.Context, *Network)

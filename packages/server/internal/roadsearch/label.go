@@ -1,4 +1,3 @@
-// Package roadsearch finds streets and intersections by name, and names points.
 package roadsearch
 
 import (
@@ -22,8 +21,7 @@ func LabelPoint(network *roadgraph.Network, point geo.Point) (string, error) {
 	nearby := network.FindNearby(nearest.Point, intersectionRadiusMi)
 	crossing := slices.IndexFunc(nearby, func(position roadgraph.Position) bool {
 		other := position.Segment.Road
-		angleDeg := geo.HeadingDifferenceDeg(nearest.HeadingDeg, position.HeadingDeg)
-		return other.Name != "" && other.Name != road.Name && 45 < angleDeg && angleDeg < 135
+		return other.Name != "" && other.Name != road.Name && roadgraph.IsCrossing(nearest.HeadingDeg, position.HeadingDeg)
 	})
 	switch {
 	case crossing >= 0:

@@ -15,6 +15,7 @@ import (
 
 	"covey.app/server/internal/app"
 	"covey.app/server/internal/config"
+	"covey.app/server/internal/roadgraph"
 	"covey.app/server/test/smtpsink"
 	"covey.app/server/test/testenv"
 )
@@ -29,6 +30,7 @@ type Server struct {
 
 	t           testing.TB
 	environment map[string]string
+	network     *roadgraph.Network
 	httpClient  *http.Client
 	stopOnce    sync.Once
 }
@@ -36,8 +38,15 @@ type Server struct {
 // Environment overrides configuration variables.
 type Environment = map[string]string
 
-// Start returns a node that stops after the test. A parallel test calls t.Parallel first.
+// Start returns a node on the bundled road network that stops after the test.
+// A parallel test calls t.Parallel first.
 func Start(t testing.TB, overrides ...Environment) *Server {
+	t.Helper()
+	return StartOnNetwork(t, GetBundledNetwork(t), overrides...)
+}
+
+// StartOnNetwork is Start with another road network, or with none for nil.
+func StartOnNetwork(t testing.TB, network *roadgraph.Network, overrides ...Environment) *Server {
 	t.Helper()
 	databaseURL := testenv.CreateDatabase(t)
 	_, redisPrefix := testenv.OpenRedis(t)
@@ -66,13 +75,13 @@ func Start(t testing.TB, overrides ...Environment) *Server {
 	for _, override := range overrides {
 		maps.Copy(environment, override)
 	}
-	return startNode(t, environment, testenv.NewClock(), sink)
+	return startNode(t, environment, testenv.NewClock(), sink, network)
 }
 
 // StartNode returns another node of the same deployment. After Stop, it acts as a restart.
 func (s *Server) StartNode() *Server {
 	s.t.Helper()
-	return startNode(s.t, s.environment, s.Clock, s.Mail)
+	return startNode(s.t, s.environment, s.Clock, s.Mail, s.network)
 }
 
 // Stop shuts the node down gracefully.
@@ -83,7 +92,7 @@ func (s *Server) Stop() {
 	})
 }
 
-func startNode(t testing.TB, environment Environment, clock *clockwork.FakeClock, sink *smtpsink.Sink) *Server {
+func startNode(t testing.TB, environment Environment, clock *clockwork.FakeClock, sink *smtpsink.Sink, network *roadgraph.Network) *Server {
 	t.Helper()
 	settings, err := config.Load(environment)
 	require.NoError(t, err)
@@ -95,9 +104,13 @@ func startNode(t testing.TB, environment Environment, clock *clockwork.FakeClock
 		Mail:        sink,
 		t:           t,
 		environment: environment,
+		network:     network,
 		httpClient:  &http.Client{Transport: &http.Transport{}, Timeout: 3 * testenv.WaitTimeout},
 	}
 	t.Cleanup(server.Stop)
+	if network != nil {
+		application.Roads.Replace(t.Context(), network)
+	}
 	require.NoError(t, application.Start(t.Context()))
 	server.URL = "http://" + application.Address()
 	return server

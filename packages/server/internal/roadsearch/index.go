@@ -1,0 +1,76 @@
+// Package roadsearch finds streets and intersections by name, and names points.
+package roadsearch
+
+import (
+	"context"
+	"sync"
+	"sync/atomic"
+
+	"covey.app/server/internal/api"
+	"covey.app/server/internal/geo"
+	"covey.app/server/internal/roadgraph"
+)
+
+// street is every segment with one name.
+type street struct {
+	name      string
+	words     []nameWord
+	segments  []roadgraph.SegmentIndex
+	isMajor   bool
+	isFreeway bool
+}
+
+// Index is the searchable names of one network. It is immutable.
+type Index struct {
+	network *roadgraph.Network
+	streets []*street
+}
+
+// NewIndex indexes the names of network.
+func NewIndex(network *roadgraph.Network) *Index {
+	index := &Index{network: network}
+	streetsByName := map[string]*street{}
+	for position := range network.Segments() {
+		segment := network.Segment(roadgraph.SegmentIndex(position))
+		road := segment.Road
+		if road.Name == "" || !segment.IsConnected {
+			continue
+		}
+		named := streetsByName[road.Name]
+		if named == nil {
+			named = &street{name: road.Name}
+			streetsByName[road.Name] = named
+			index.streets = append(index.streets, named)
+		}
+		named.segments = append(named.segments, segment.Index)
+		named.isMajor = named.isMajor || road.Class != api.RoadClassResidential
+		named.isFreeway = named.isFreeway || road.Class == api.RoadClassFreeway
+	}
+	for _, street := range index.streets {
+		street.words = splitName(street.name, street.isFreeway)
+	}
+	return index
+}
+
+// Service searches the current network of a store.
+type Service struct {
+	// getIndex builds the index on its first call, which keeps the build out of a node's start.
+	getIndex atomic.Pointer[func() *Index]
+}
+
+// NewService returns a service that follows store.
+func NewService(store *roadgraph.Store) *Service {
+	service := &Service{}
+	service.setNetwork(store.Current())
+	store.OnChange(func(_ context.Context, network *roadgraph.Network) { service.setNetwork(network) })
+	return service
+}
+
+// Search calls Index.Search on the current network.
+func (s *Service) Search(query string, near *geo.Point) []api.SearchResult {
+	return (*s.getIndex.Load())().Search(query, near)
+}
+
+func (s *Service) setNetwork(network *roadgraph.Network) {
+	s.getIndex.Store(new(sync.OnceValue(func() *Index { return NewIndex(network) })))
+}
