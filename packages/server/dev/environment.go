@@ -33,7 +33,6 @@ func createEnvironment(smtpPort int) map[string]string {
 		"PORT":                       port,
 		"PUBLIC_URL":                 "http://localhost:" + port,
 		"TOKEN_SECRET":               "development-token-secret-not-for-production",
-		"PROBE_SECRET":               "development-probe-secret-not-for-production",
 		"BCRYPT_COST":                "4",
 		"AUTH_RATE_LIMIT_PER_MINUTE": "600",
 		"MAIL_FROM":                  "Covey <no-reply@covey.test>",

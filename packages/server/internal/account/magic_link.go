@@ -121,5 +121,5 @@ func findOrCreateUser(tx *gorm.DB, email string) (User, error) {
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(new(NewUser(email))).Error; err != nil {
 		return User{}, err
 	}
-	return lockUser(tx, "email = ?", email)
+	return findUser(tx.Clauses(userLock), "email = ?", email)
 }

@@ -88,7 +88,7 @@ func (s *Service) DeleteUser(ctx context.Context, user User) error {
 		if err := tx.Delete(&magicLink{}, "email = ?", user.Email).Error; err != nil {
 			return err
 		}
-		if _, err := lockUser(tx, "id = ?", user.ID); err != nil {
+		if _, err := LockUser(tx, user.ID); err != nil {
 			return err
 		}
 		if sessionIDs, err = deleteSessions(tx, "user_id = ?", user.ID); err != nil {
@@ -121,9 +121,12 @@ func findUser(db *gorm.DB, condition string, value any) (User, error) {
 	return user, err
 }
 
-// lockUser serializes the transactions that change one user's credentials or places.
-func lockUser(tx *gorm.DB, condition string, value any) (User, error) {
-	return findUser(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), condition, value)
+// userLock does not block other transactions from inserting rows that reference the user.
+var userLock = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// LockUser returns a user, or ErrUserNotFound, and serializes tx with the others that lock that user.
+func LockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
+	return findUser(tx.Clauses(userLock), "id = ?", userID)
 }
 
 func normalizeEmail(input string) string { return strings.ToLower(strings.TrimSpace(input)) }

@@ -40,7 +40,6 @@ type Config struct {
 	JobsEnabled    bool       `env:"JOBS_ENABLED" envDefault:"true"`
 
 	TokenSecret            string `env:"TOKEN_SECRET,required"`
-	ProbeSecret            string `env:"PROBE_SECRET,required"`
 	BcryptCost             int    `env:"BCRYPT_COST" envDefault:"10"`
 	AuthRateLimitPerMinute int    `env:"AUTH_RATE_LIMIT_PER_MINUTE" envDefault:"30"`
 
@@ -98,7 +97,6 @@ func (c Config) validate() error {
 		}
 	}
 	require(len(c.TokenSecret) >= MinSecretLength, "TOKEN_SECRET must have at least %d bytes", MinSecretLength)
-	require(len(c.ProbeSecret) >= MinSecretLength, "PROBE_SECRET must have at least %d bytes", MinSecretLength)
 	require((c.PublicURL.Scheme == "https" || c.PublicURL.Scheme == "http") && c.PublicURL.Host != "",
 		"PUBLIC_URL %q must be an absolute http or https URL", c.PublicURL.String())
 	require(c.BcryptCost >= bcrypt.MinCost && c.BcryptCost <= bcrypt.MaxCost,
