@@ -1,21 +1,8 @@
-// Quantities and incidents in the words of a traffic reporter.
+// Quantities in the words of a traffic reporter.
 import { formatCount, roundMinutes } from '../helpers/format';
-import type { Schemas } from '../services/schemas';
-
-type Incident = Schemas['Incident'];
 
 const FEET_PER_MILE = 5280;
 const MAX_DISTANCE_IN_FEET_MI = 0.18;
-
-const INCIDENT_NAMES: Record<Schemas['IncidentType'], string> = {
-  crash: 'Crash',
-  stalledVehicle: 'Stalled vehicle',
-  debris: 'Debris',
-  roadwork: 'Roadwork',
-  police: 'Police',
-  heavySlowdown: 'Heavy slowdown',
-  weatherHazard: 'Weather hazard',
-};
 
 /** "1.8 miles", "1 mile", "half a mile" or "500 feet" */
 export function describeDistance(distanceMi: number): string {
@@ -43,12 +30,6 @@ export function describeDuration(minutes: number): string {
   ]
     .filter(Boolean)
     .join(' and ');
-}
-
-/** "Crash" or "Road closed" */
-export function getIncidentName(incident: Incident): string {
-  if (!incident.isClosure) return INCIDENT_NAMES[incident.type];
-  return incident.road.roadClass === 'ramp' ? 'Ramp closed' : 'Road closed';
 }
 
 /** Joins the non-empty `parts` with spaces. */

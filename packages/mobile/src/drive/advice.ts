@@ -1,4 +1,5 @@
 // Offers a faster saved alternate, once, in time to take it.
+import { MIN_RELIABLE_LIVE_SHARE } from '../helpers/routeRanking';
 import { switchRoute } from './alternates';
 import {
   getLiveShare,
@@ -19,8 +20,6 @@ export const MIN_SAVING_MIN = 3;
 export const MIN_ADVICE_LEAD_SECONDS = 45;
 /** Earlier advice would be forgotten, or out of date at the divergence point. */
 export const MAX_ADVICE_LEAD_SECONDS = 240;
-/** An alternate with less live data looks faster than it is. */
-const MIN_LIVE_SHARE = 0.6;
 
 /** Assumes the faster of the traffic's speed and the driver's own. */
 export function getSecondsToOffset(
@@ -116,7 +115,7 @@ function evaluateAlternate(
   const isDetour = isClosedAfter(active, point.offsetMi, nowMs);
   const isFaster =
     savingMin >= MIN_SAVING_MIN &&
-    getLiveShare(alternate, point.alternateOffsetMi) >= MIN_LIVE_SHARE;
+    getLiveShare(alternate, point.alternateOffsetMi) >= MIN_RELIABLE_LIVE_SHARE;
   return isDetour || isFaster ? { ...point, savingMin, isDetour } : null;
 }
 

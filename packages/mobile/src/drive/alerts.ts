@@ -22,6 +22,15 @@ export function listAlertablePasses(state: DriveState, rangeMi: number) {
   );
 }
 
+/** Returns undefined once the incident is passed, cleared or off the route. */
+export function findUpcomingPass(state: DriveState, incidentId: string) {
+  // An extrapolated alert can be corrected to just outside the alert distance.
+  const rangeMi = state.settings.alertDistanceMi + 1;
+  return listAlertablePasses(state, rangeMi).find(
+    pass => pass.incident.id === incidentId
+  );
+}
+
 export function hasAlerted(state: DriveState, { incident }: IncidentPass) {
   return state.history.alertedIncidentIds.includes(incident.id);
 }

@@ -39,6 +39,7 @@ function listDivergencePointsOf(active: RoutePath, alternate: RoutePath) {
     if (next && alternateNext) {
       points.push({
         alternateId: alternate.route.id,
+        alternateName: alternate.route.name,
         offsetMi: next.offsetMi,
         alternateOffsetMi: alternateNext.offsetMi,
         sharedFromMi,

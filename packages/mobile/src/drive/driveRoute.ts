@@ -1,5 +1,6 @@
 // Builds a route for driving and answers questions about positions along it.
 import { decodePolyline, measureLine } from '../helpers/polyline';
+import { mergeTrafficRuns, type TrafficRun } from '../helpers/trafficRuns';
 import type {
   DriveRoute,
   IncidentPass,
@@ -91,6 +92,23 @@ export function sliceSegments(path: RoutePath, fromMi: number, toMi: number) {
   return path.segments.slice(
     findSegmentIndex(path, fromMi),
     findSegmentIndex(path, toMi) + 1
+  );
+}
+
+/** Returns the traffic colors from `fromMi` to `toMi`, in driving order. */
+export function listTrafficRuns(
+  route: DriveRoute,
+  fromMi = 0,
+  toMi = route.line.lengthMi
+): TrafficRun[] {
+  const firstIndex = findSegmentIndex(route, fromMi);
+  return mergeTrafficRuns(
+    sliceSegments(route, fromMi, toMi).map((segment, index) => ({
+      color: route.speeds[firstIndex + index]?.color ?? 'grey',
+      lengthMi:
+        Math.min(toMi, getSegmentEndMi(segment)) -
+        Math.max(fromMi, segment.offsetMi),
+    }))
   );
 }
 

@@ -60,10 +60,10 @@ function extrapolateProgress({ active, motion, nowMs, progress }: DriveState) {
 }
 
 /** Whether `progress.offsetMi` is recent enough to measure distances from. */
-export function isOffsetKnown({ gpsStatus, progress }: DriveState): boolean {
+export function isOffsetKnown({ gpsStatus, nowMs, progress }: DriveState) {
   return (
     progress.status === 'onRoute' &&
-    (gpsStatus === 'ok' || gpsStatus === 'tunnel')
+    (gpsStatus === 'tunnel' || nowMs - progress.matchedAtMs < GPS_LOST_AFTER_MS)
   );
 }
 

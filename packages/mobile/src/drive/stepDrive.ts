@@ -39,6 +39,7 @@ const RULES: readonly ((state: DriveState) => Transition)[] = [
 
 export interface DriveStart {
   tripId: string;
+  departureEstimates: DriveState['departureEstimates'];
   path: RoutePath;
   settings: DriveSettings;
   isMuted: boolean;

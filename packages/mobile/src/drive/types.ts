@@ -44,6 +44,7 @@ export interface DriveRoute extends RoutePath {
 /** A position where an alternate leaves the active route. */
 export interface DivergencePoint {
   alternateId: string;
+  alternateName: string;
   offsetMi: number;
   alternateOffsetMi: number;
   /** Where the shared stretch before `offsetMi` starts. */
@@ -123,8 +124,15 @@ export interface DriveHistory {
   reportPoints: readonly Point[];
 }
 
+export type RouteEstimate = Pick<
+  Route,
+  'id' | 'name' | 'estimateMin' | 'incidentCount' | 'isClosed'
+>;
+
 export interface DriveState {
   tripId: string;
+  /** The reliable estimates of the route's group when the drive started. */
+  departureEstimates: readonly RouteEstimate[];
   startedAtMs: number;
   nowMs: number;
   settings: DriveSettings;
