@@ -51,7 +51,7 @@ func (s *Service) LogIn(ctx context.Context, request api.LoginRequest) (api.Sess
 	var result api.Session
 	err = s.deps.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A password change during the comparison must not leave this session alive.
-		lockedUser, err := LockUser(tx, user.ID)
+		lockedUser, err := FindUserForUpdate(tx, user.ID)
 		if err != nil {
 			return err
 		}

@@ -26,7 +26,7 @@ func (s *Service) SavePlace(ctx context.Context, userID uuid.UUID, input api.Pla
 		place.Address = collapseSpaces(*input.Address)
 	}
 	err := s.deps.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := LockUser(tx, userID); err != nil {
+		if err := LockUser(tx, userID); err != nil {
 			return err
 		}
 		err := tx.Raw(`

@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"covey.app/server/internal/api"
 )
@@ -88,7 +87,7 @@ func (s *Service) DeleteUser(ctx context.Context, user User) error {
 		if err := tx.Delete(&magicLink{}, "email = ?", user.Email).Error; err != nil {
 			return err
 		}
-		if _, err := LockUser(tx, user.ID); err != nil {
+		if err := LockUser(tx, user.ID); err != nil {
 			return err
 		}
 		if sessionIDs, err = deleteSessions(tx, "user_id = ?", user.ID); err != nil {
@@ -119,14 +118,6 @@ func findUser(db *gorm.DB, condition string, value any) (User, error) {
 		return User{}, ErrUserNotFound
 	}
 	return user, err
-}
-
-// userLock does not block other transactions from inserting rows that reference the user.
-var userLock = clause.Locking{Strength: "NO KEY UPDATE"}
-
-// LockUser returns a user, or ErrUserNotFound, and serializes tx with the others that lock that user.
-func LockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
-	return findUser(tx.Clauses(userLock), "id = ?", userID)
 }
 
 func normalizeEmail(input string) string { return strings.ToLower(strings.TrimSpace(input)) }
