@@ -1,4 +1,5 @@
 // The screens of a route's daily community.
+import { TodayScreen } from '../screens/main/Today/TodayScreen';
 import { Stack } from './stack';
 
 export type CommunityParamList = {
@@ -6,5 +7,9 @@ export type CommunityParamList = {
 };
 
 export function renderCommunityScreens() {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Today" component={TodayScreen} />
+    </Stack.Group>
+  );
 }

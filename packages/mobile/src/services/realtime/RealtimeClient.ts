@@ -15,25 +15,30 @@ export type RealtimeEvent = Exclude<
 
 export type Probe = Omit<Schemas['ProbeMessage'], 'type' | 'id'>;
 
-interface ChannelState {
-  referenceCount: number;
-  /** The id of the `subscribe` message on the current connection. */
-  requestId?: number;
-  isAcknowledged: boolean;
+export interface Subscription {
+  /** Whether the server is sending the events of all its channels. */
+  isConfirmed(): boolean;
+  cancel(): void;
+}
+
+interface SubscriptionState {
+  channels: ReadonlySet<string>;
+  /** The `subscribe` messages of the current connection that await an ack. */
+  pendingRequestIds: Set<number>;
+  onConfirmed: () => void;
 }
 
 export class RealtimeClient {
   private readonly socket: ReconnectingSocket;
-  private readonly channels = new Map<string, ChannelState>();
+  private readonly subscriptions = new Set<SubscriptionState>();
   private readonly events = new Emitter<RealtimeEvent>();
-  private readonly acknowledgements = new Emitter<string>();
   private nextRequestId = 1;
 
   constructor(platform: SocketPlatform, credentials: SocketCredentials) {
     this.socket = new ReconnectingSocket(platform, credentials);
     this.socket.messages.subscribe(message => this.handleMessage(message));
     this.socket.connectionChanges.subscribe(() => {
-      this.channels.forEach((state, name) => this.sendSubscribe(name, state));
+      this.subscriptions.forEach(state => this.sendSubscribeMessages(state));
     });
   }
 
@@ -65,71 +70,61 @@ export class RealtimeClient {
     this.socket.runOverdueTimer();
   }
 
-  /** Whether the server is sending the events of all `channelNames`. */
-  isSubscribed(channelNames: readonly string[]): boolean {
-    return channelNames.every(name => this.channels.get(name)?.isAcknowledged);
-  }
-
   /**
-   * Holds `channelNames` until the returned function is called. `onSubscribed`
-   * runs whenever the server has confirmed them all, so also after each
-   * reconnection. From then on, no event is missed.
+   * Holds `channels` until canceled; a channel is left when its last holder
+   * cancels. `onConfirmed` runs whenever the server has acknowledged them all,
+   * so also after each reconnection. From then on, no event is missed.
    */
   subscribe(
-    channelNames: readonly string[],
-    onSubscribed: () => void = () => undefined
-  ): Unsubscribe {
-    const stopListening = this.acknowledgements.subscribe(name => {
-      if (channelNames.includes(name) && this.isSubscribed(channelNames)) {
-        onSubscribed();
-      }
-    });
-    let retainedNames = channelNames;
-    retainedNames.forEach(name => this.retainChannel(name));
-    if (this.isSubscribed(channelNames)) onSubscribed();
-    return () => {
-      stopListening();
-      retainedNames.forEach(name => this.releaseChannel(name));
-      retainedNames = [];
+    channels: readonly string[],
+    onConfirmed: () => void
+  ): Subscription {
+    const state = {
+      channels: new Set(channels),
+      pendingRequestIds: new Set<number>(),
+      onConfirmed,
+    };
+    this.subscriptions.add(state);
+    this.sendSubscribeMessages(state);
+    return {
+      isConfirmed: () => state.pendingRequestIds.size === 0,
+      cancel: () => this.cancelSubscription(state),
     };
   }
 
-  private retainChannel(name: string): void {
-    const state = this.channels.get(name) ?? {
-      referenceCount: 0,
-      isAcknowledged: false,
-    };
-    this.channels.set(name, state);
-    if (++state.referenceCount === 1) this.sendSubscribe(name, state);
-  }
-
-  private releaseChannel(name: string): void {
-    const state = this.channels.get(name);
-    if (state && --state.referenceCount === 0) {
-      this.channels.delete(name);
-      this.socket.send({ type: 'unsubscribe', channel: name });
+  /** Without a connection, this only marks the subscription as unconfirmed. */
+  private sendSubscribeMessages(state: SubscriptionState): void {
+    state.pendingRequestIds.clear();
+    for (const channel of state.channels) {
+      const id = this.nextRequestId++;
+      state.pendingRequestIds.add(id);
+      this.socket.send({ type: 'subscribe', id, channel });
     }
   }
 
-  /** Without a connection, this only marks the channel as unconfirmed. */
-  private sendSubscribe(channel: string, state: ChannelState): void {
-    state.isAcknowledged = false;
-    state.requestId = this.nextRequestId++;
-    this.socket.send({ type: 'subscribe', id: state.requestId, channel });
+  private cancelSubscription(state: SubscriptionState): void {
+    if (!this.subscriptions.delete(state)) return;
+    const others = [...this.subscriptions];
+    for (const channel of state.channels) {
+      if (!others.some(other => other.channels.has(channel))) {
+        this.socket.send({ type: 'unsubscribe', channel });
+      }
+    }
   }
 
   private handleMessage(message: Schemas['ServerMessage']): void {
-    // A refused channel stays unconfirmed, so its watchers keep polling.
+    // A refused subscription stays unconfirmed, so its watchers keep polling.
     if (message.type === 'refusal') return;
     if (message.type !== 'ack') {
       this.events.emit(message);
       return;
     }
-    this.channels.forEach((state, name) => {
-      if (state.requestId === message.id) {
-        state.isAcknowledged = true;
-        this.acknowledgements.emit(name);
+    const { id } = message;
+    if (id === undefined) return;
+    for (const { pendingRequestIds, onConfirmed } of this.subscriptions) {
+      if (pendingRequestIds.delete(id) && pendingRequestIds.size === 0) {
+        onConfirmed();
       }
-    });
+    }
   }
 }

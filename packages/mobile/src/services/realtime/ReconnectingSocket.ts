@@ -2,7 +2,7 @@
 import { SECOND_MS } from '../../helpers/time';
 import type { PlatformServices, Unsubscribe } from '../../platform';
 import { Emitter } from '../../platform/Emitter';
-import type { OpenSocket, Socket } from '../../platform/socket';
+import type { Socket } from '../../platform/socket';
 import type { Schemas } from '../schemas';
 
 export const INITIAL_BACKOFF_MS = SECOND_MS;
@@ -23,8 +23,8 @@ export interface SocketCredentials {
 
 export type SocketPlatform = Pick<
   PlatformServices,
-  'apiUrl' | 'appLifecycle' | 'clock' | 'connectivity'
-> & { openSocket: OpenSocket };
+  'apiUrl' | 'appLifecycle' | 'clock' | 'connectivity' | 'openSocket'
+>;
 
 interface Timer {
   dueAtMs: number;

@@ -1,0 +1,24 @@
+// A route's daily community, kept current by socket events.
+import type { ApiClient } from './ApiClient';
+import { getCommunityChannel } from './realtime/channels';
+import type { LiveQuery } from './realtime/LiveQueryWatcher';
+import type { Schemas } from './schemas';
+
+/** Events update `ahead` and `daily`. Sections and reports change with a refetch. */
+export function getRouteCommunityQuery(
+  api: ApiClient,
+  routeId: string
+): LiveQuery<Schemas['RouteCommunity']> {
+  return {
+    queryKey: ['routeCommunity', routeId],
+    channels: [getCommunityChannel(routeId)],
+    fetchSnapshot: () => api.get(`/routes/${routeId}/community`),
+    applyEvent: (community, event) => {
+      if (event.type !== 'community_update' || event.routeId !== routeId) {
+        return community;
+      }
+      const { ahead = community.ahead, daily = community.daily } = event;
+      return { ...community, ahead, daily };
+    },
+  };
+}
