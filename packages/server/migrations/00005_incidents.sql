@@ -35,6 +35,22 @@ CREATE INDEX incidents_reporter_id ON incidents (reporter_id);
 CREATE INDEX incidents_disputed ON incidents (created_at)
     WHERE NOT is_reviewed AND confirms >= 2 AND dismisses >= 2;
 
+-- Deleting an account erases the notes and the raw positions of its reports.
+-- +goose StatementBegin
+CREATE FUNCTION anonymize_incident() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.note = '';
+    NEW.origin_lat = NEW.anchors #>> '{0,Point,Lat}';
+    NEW.origin_lng = NEW.anchors #>> '{0,Point,Lng}';
+    NEW.version = OLD.version + 1;
+    RETURN NEW;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER reporter_deleted BEFORE UPDATE OF reporter_id ON incidents FOR EACH ROW
+    WHEN (OLD.reporter_id IS NOT NULL AND NEW.reporter_id IS NULL AND NEW.source = 'community')
+    EXECUTE FUNCTION anonymize_incident();
+
 -- Every accepted report, whether it created its incident or confirmed it.
 CREATE TABLE incident_reports (
     user_id          uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,
@@ -78,3 +94,4 @@ CREATE INDEX incident_alerts_user_id ON incident_alerts (user_id);
 
 -- +goose Down
 DROP TABLE incident_alerts, incident_flags, incident_votes, incident_reports, incidents;
+DROP FUNCTION anonymize_incident;

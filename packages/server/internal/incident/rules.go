@@ -30,6 +30,8 @@ const (
 	Retention = 90 * 24 * time.Hour
 	// PublicRetention replaces Retention for a public incident that no driver reported.
 	PublicRetention = 2 * 24 * time.Hour
+	// ReloadInterval bounds how long a node's index can miss a change.
+	ReloadInterval = 30 * time.Second
 
 	// MaxListCount, MaxSummaryCount and MaxCaseCount limit the lists of this package.
 	MaxListCount    = 2000

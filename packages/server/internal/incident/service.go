@@ -8,6 +8,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -62,6 +63,23 @@ func (s *Service) Reload(ctx context.Context) error {
 	}
 	s.applyEntries(createEntries(records, s.clock.Now()))
 	return nil
+}
+
+// Run reloads the index every ReloadInterval until ctx ends, because pub/sub can lose a change
+// without a reconnect on this node.
+func (s *Service) Run(ctx context.Context, logger *slog.Logger) {
+	ticker := time.NewTicker(ReloadInterval)
+	defer ticker.Stop()
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+			if err := s.Reload(ctx); err != nil && ctx.Err() == nil {
+				logger.Error("reload incidents", "error", err)
+			}
+		}
+	}
 }
 
 // transaction collects the records that it saves, so that they are published after the commit.
