@@ -1,12 +1,13 @@
 // Web Mercator math that turns a declarative camera into a center, zoom and
 // heading, so that every map implementation frames the same area.
 
-import { getBounds } from '../helpers/geometry';
+import { getBounds, interpolatePoint } from '../helpers/geometry';
 import {
   FOLLOW_ANCHOR_Y,
   MAX_FIT_ZOOM,
   type MapCamera,
   type MapPadding,
+  type MapViewport,
 } from './map';
 import type { LatLng } from './types';
 
@@ -121,4 +122,35 @@ function fitPoints(
     y: (topLeft.y + bottomRight.y) / 2,
   });
   return centerPoint(middle, zoom, padding);
+}
+
+/** Returns what a north-up map of `size` shows around `center`. */
+export function getViewport(
+  { lat, lng, zoom }: CameraPosition,
+  { width, height }: MapSize
+): MapViewport {
+  const center = { lat, lng };
+  const topLeft = offsetPoint(center, zoom, -width / 2, -height / 2);
+  const bottomRight = offsetPoint(center, zoom, width / 2, height / 2);
+  const bounds = {
+    north: topLeft.lat,
+    west: topLeft.lng,
+    south: bottomRight.lat,
+    east: bottomRight.lng,
+  };
+  return { bounds, center, zoom };
+}
+
+/** Interpolates linearly, turning the shorter way. */
+export function interpolateCamera(
+  from: CameraPosition,
+  to: CameraPosition,
+  fraction: number
+): CameraPosition {
+  const turnDeg = ((to.headingDeg - from.headingDeg + 540) % 360) - 180;
+  return {
+    ...interpolatePoint(from, to, fraction),
+    zoom: from.zoom + (to.zoom - from.zoom) * fraction,
+    headingDeg: (from.headingDeg + turnDeg * fraction + 360) % 360,
+  };
 }

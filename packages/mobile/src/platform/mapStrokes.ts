@@ -34,3 +34,20 @@ export function createStrokes(lines: MapLine[]): MapStroke[] {
     (a, b) => (a.line.zIndex ?? 0) - (b.line.zIndex ?? 0)
   );
 }
+
+/**
+ * Apple Maps has no z-index: it draws a new or changed line on top. These keys
+ * change with every stroke beneath, so the strokes above are added again.
+ */
+export function withStackingKeys(strokes: MapStroke[]): MapStroke[] {
+  let hash = 0;
+  return strokes.map(stroke => {
+    const { points } = stroke.line;
+    const outline = [points.length, points[0], points.at(-1)];
+    const signature = [stroke.key, stroke.color, stroke.width, outline];
+    for (const character of JSON.stringify(signature)) {
+      hash = (Math.imul(hash, 31) + character.charCodeAt(0)) | 0;
+    }
+    return { ...stroke, key: `${stroke.key}:${hash}` };
+  });
+}
