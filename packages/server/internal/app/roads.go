@@ -28,6 +28,7 @@ func (a *App) connectRoadServices() {
 		Roads:   a.Roads,
 		Routing: a.Routing,
 		Search:  a.RoadSearch,
+		Routes:  a.Routes,
 		Limiter: a.Limiter,
 	}
 	a.OnStart(a.loadRoadNetwork)

@@ -9,6 +9,7 @@ import (
 	"covey.app/server/internal/ratelimit"
 	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/roadsearch"
+	"covey.app/server/internal/route"
 	"covey.app/server/internal/routing"
 )
 
@@ -19,6 +20,7 @@ type RoadHandlers struct {
 	Roads   *roadgraph.Store
 	Routing *routing.Router
 	Search  *roadsearch.Service
+	Routes  *route.Service
 	Limiter *ratelimit.Limiter
 }
 

@@ -62,7 +62,7 @@ func (b *PathBuilder) flushSegment() {
 		line = sliceLine(segment.Geometry, b.startMi, b.endMi)
 		lengthMi = geo.LengthMi(line)
 	}
-	if len(line) < 2 {
+	if lengthMi == 0 {
 		return
 	}
 	b.connectTo(line[0])
