@@ -1,9 +1,9 @@
 // The app's mark, optionally beside its name.
-import Bird from 'lucide-react-native/icons/bird';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { createStyles } from '../theme';
-import { Icon } from './Icon';
+import { QUAIL_PATH } from '../assets/quail';
+import { createStyles, useTheme } from '../theme';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -14,6 +14,7 @@ interface LogoProps {
 
 export function Logo({ size = 44, hasName }: LogoProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Row gap={10} accessible role="img" aria-label="Covey">
       <View
@@ -22,7 +23,9 @@ export function Logo({ size = 44, hasName }: LogoProps) {
           { width: size, height: size, borderRadius: size * 0.27 },
         ]}
       >
-        <Icon icon={Bird} size={size * 0.6} color="white" />
+        <Svg viewBox="0 0 100 100" width={size * 0.8} height={size * 0.8}>
+          <Path d={QUAIL_PATH} fill={colors.white} />
+        </Svg>
       </View>
       {hasName && <Text variant="title">Covey</Text>}
     </Row>

@@ -5,6 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { UserSession } from '../services/SessionManager';
 import { SessionContext } from './AuthContext';
+import { RealtimeProvider } from './RealtimeContext';
 import { RecordingProvider } from './RecordingContext';
 
 /**
@@ -12,6 +13,7 @@ import { RecordingProvider } from './RecordingContext';
  * precede BottomSheetModalProvider, and a provider that renders one follows it.
  */
 const providers: ComponentType<PropsWithChildren>[] = [
+  RealtimeProvider,
   RecordingProvider,
   BottomSheetModalProvider,
 ];
