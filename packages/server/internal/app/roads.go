@@ -31,6 +31,8 @@ func (a *App) connectRoadServices() {
 		Routes:  a.Routes,
 		Limiter: a.Limiter,
 	}
+	a.Traffic.OnChange(func([]string) { a.Routing.Invalidate() })
+	a.Incidents.OnClosuresChange(a.Routing.Invalidate)
 	a.OnStart(a.loadRoadNetwork)
 	a.RunInBackground(a.Routing.Run)
 	a.RunInBackground(func(ctx context.Context) { a.Roads.WatchImports(ctx, a.DB, a.Logger) })
@@ -47,5 +49,9 @@ func (a *App) loadRoadNetwork(ctx context.Context) error {
 }
 
 func (a *App) getRoadConditions() routing.Conditions {
-	return routing.Conditions{}
+	speedsMph := map[string]float64{}
+	for segmentID, speed := range a.Traffic.GetSpeeds().All() {
+		speedsMph[segmentID] = speed.Mph
+	}
+	return routing.Conditions{SpeedsMph: speedsMph, ClosedSegmentIDs: a.Incidents.ListClosedSegmentIDs()}
 }

@@ -15,18 +15,7 @@ const (
 	staleGap = 2 * time.Minute
 	// maxStaleCount is how many cached positions a trace can start with.
 	maxStaleCount = 3
-
-	// A cluster's radius is clusterRadiusFactor times the accuracy, within these limits.
-	clusterRadiusFactor = 2.5
-	minClusterRadiusMi  = 20 * meter
-	maxClusterRadiusMi  = 80 * meter
 )
-
-// observation is a position that the model must explain.
-type observation struct {
-	point      geo.Point
-	accuracyMi float64
-}
 
 // filterFixes drops inaccurate fixes, stale fixes and impossible jumps.
 func filterFixes(fixes []Fix) ([]Fix, error) {
@@ -90,31 +79,4 @@ func dropJumps(fixes []Fix) []Fix {
 func isPlausible(a, b Fix) bool {
 	reachMi := maxPlausibleMph*b.RecordedAt.Sub(a.RecordedAt).Abs().Hours() + 2*(a.AccuracyM+b.AccuracyM)*meter
 	return geo.DistanceMi(a.Point, b.Point) <= reachMi
-}
-
-// clusterFixes replaces each run of nearby fixes with its centroid, which averages
-// out noise and reduces a stop to one observation. The first and last fixes are also kept.
-func clusterFixes(fixes []Fix) []observation {
-	observations := []observation{newObservation(fixes[0])}
-	centroid, count := newObservation(fixes[0]), 1.0
-	for index := 1; index < len(fixes); index++ {
-		fix := newObservation(fixes[index])
-		radiusMi := min(maxClusterRadiusMi, max(minClusterRadiusMi, clusterRadiusFactor*centroid.accuracyMi))
-		switch {
-		case geo.DistanceMi(centroid.point, fix.point) <= radiusMi:
-			count++
-			centroid.point = geo.Interpolate(centroid.point, fix.point, 1/count)
-			centroid.accuracyMi += (fix.accuracyMi - centroid.accuracyMi) / count
-		case index+1 < len(fixes) && geo.DistanceMi(centroid.point, fixes[index+1].Point) <= radiusMi:
-			// The next fix is back in the cluster, so this one is an outlier.
-		default:
-			observations = append(observations, centroid)
-			centroid, count = fix, 1
-		}
-	}
-	return append(observations, centroid, newObservation(fixes[len(fixes)-1]))
-}
-
-func newObservation(fix Fix) observation {
-	return observation{point: fix.Point, accuracyMi: fix.AccuracyM * meter}
 }

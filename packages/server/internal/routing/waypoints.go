@@ -24,16 +24,24 @@ const (
 func snapWaypoints(network *roadgraph.Network, waypoints []geo.Point) ([][]roadgraph.Position, error) {
 	candidates := make([][]roadgraph.Position, len(waypoints))
 	for index, waypoint := range waypoints {
-		nearest, err := network.FindNearest(waypoint, func(segment *roadgraph.Segment) bool { return segment.IsConnected })
-		if err != nil {
-			if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-				err = refusal.WithField(fmt.Sprintf("waypoints.%d", index))
-			}
+		nearest, err := findNearestConnected(network, waypoint)
+		if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+			return nil, refusal.WithField(fmt.Sprintf("waypoints.%d", index))
+		} else if err != nil {
 			return nil, err
 		}
 		candidates[index] = listCandidates(network, waypoint, nearest, index == 0 || index == len(waypoints)-1)
 	}
 	return candidates, nil
+}
+
+// findNearestConnected returns ErrNoPath when the only roads near waypoint are cut off from the rest.
+func findNearestConnected(network *roadgraph.Network, waypoint geo.Point) (roadgraph.Position, error) {
+	nearest, err := network.FindNearest(waypoint, func(segment *roadgraph.Segment) bool { return segment.IsConnected })
+	if errors.Is(err, roadgraph.ErrNoRoadNearby) && len(network.FindNearby(waypoint, roadgraph.MaxRoadDistanceMi)) > 0 {
+		return nearest, ErrNoPath
+	}
+	return nearest, err
 }
 
 // listCandidates returns both directions of the nearest road, so that the search picks the side.
