@@ -56,8 +56,8 @@ components:
       description: |
         A JSON text message from the server on `GET /ws`. Close codes: 1001 the
         node is shutting down, 1009 a message was too large, 4401 the access token
-        expired or was revoked, 4408 the client read too slowly, 4409 the node may
-        have missed an event, 4429 the account has too many sockets.
+        expired or was revoked, 4408 the client read too slowly, 4429 the account
+        has too many sockets.
       oneOf:
         - $ref: '#/components/schemas/AckMessage'
         - $ref: '#/components/schemas/RefusalMessage'
