@@ -46,7 +46,7 @@ func (s *Service) GetPseudonym(ctx context.Context, userID uuid.UUID) (Pseudonym
 	if err != nil {
 		return 0, fmt.Errorf("get pseudonym key: %w", err)
 	}
-	mac := hmac.New(sha256.New, append(row.Key, s.secret...))
+	mac := hmac.New(sha256.New, row.Key)
 	mac.Write(userID[:])
 	return Pseudonym(binary.BigEndian.Uint64(mac.Sum(nil))), nil
 }

@@ -28,8 +28,6 @@ type Service struct {
 	clock  clockwork.Clock
 	logger *slog.Logger
 	engine *engine
-	// secret keeps a copy of the database alone from linking probes to users.
-	secret string
 
 	probeTopic       *pubsub.Topic[[]Probe]
 	publicSpeedTopic *pubsub.Topic[[]PublicSpeed]
@@ -44,13 +42,12 @@ type Service struct {
 }
 
 // NewService returns an empty engine. Call Load, then Run.
-func NewService(db *gorm.DB, bus *pubsub.Bus, clock clockwork.Clock, logger *slog.Logger, secret string) *Service {
+func NewService(db *gorm.DB, bus *pubsub.Bus, clock clockwork.Clock, logger *slog.Logger) *Service {
 	service := &Service{
 		db:               db,
 		clock:            clock,
 		logger:           logger,
 		engine:           newEngine(),
-		secret:           secret,
 		probeTopic:       pubsub.NewTopic[[]Probe](bus, "probes"),
 		publicSpeedTopic: pubsub.NewTopic[[]PublicSpeed](bus, "public-speeds"),
 		historyTopic:     pubsub.NewTopic[struct{}](bus, "speed-history"),

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/roadgraph"
 )
 
 // The lowest ratio of current to free-flow speed of each color.
@@ -56,6 +57,22 @@ func (s Speeds) Describe(segmentID string, freeFlowMph float64) api.SegmentSpeed
 		result.Mph, result.Source, result.UpdatedAt = &speed.Mph, &speed.Source, &speed.UpdatedAt
 	}
 	return result
+}
+
+// DescribePath returns the API form of the known speeds on path, each segment once.
+func (s Speeds) DescribePath(path roadgraph.Path) []api.SegmentSpeed {
+	items := make([]api.SegmentSpeed, 0, len(path.Spans))
+	isListed := make(map[*roadgraph.Segment]bool, len(path.Spans))
+	for _, span := range path.Spans {
+		if span.Segment == nil || isListed[span.Segment] {
+			continue
+		}
+		isListed[span.Segment] = true
+		if item := s.Describe(span.Segment.ID, span.Segment.FreeFlowMph); item.Mph != nil {
+			items = append(items, item)
+		}
+	}
+	return items
 }
 
 // GetColor returns the color of a known speed.
