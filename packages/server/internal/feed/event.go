@@ -73,6 +73,10 @@ func decodeEvent(record json.RawMessage) (event, error) {
 	for _, text := range []*string{&e.Organization, &e.RoadwayName, &e.DirectionOfTravel, &e.Description, &e.LanesAffected, &e.EventType, &e.EventSubType} {
 		*text = strings.ToLower(strings.Join(strings.Fields(*text), " "))
 	}
+	if location, _, isFound := strings.Cut(e.Description, " - accidentincident"); isFound {
+		// A city's RoadwayName can lack the route number with which its description starts.
+		e.RoadwayName = location
+	}
 	return e, e.validate()
 }
 

@@ -46,7 +46,7 @@ var (
 	routePattern        = regexp.MustCompile(`^(?:[nsew] )?(?:(?:i|us|sr|az|a|l|loop)[- ]?(\d{1,3})|(\d{3})-loop)\b`)
 	boundPattern        = regexp.MustCompile(`\b(north|south|east|west) ?bound\b`)
 	shortBoundPattern   = regexp.MustCompile(`\b([nsew])b\b`)
-	cityRampPattern     = regexp.MustCompile(`\b[nsew]b (of|on)\b`)
+	cityRampPattern     = regexp.MustCompile(`\b[nsew]b (off?|on)\b`)
 	exitRampPattern     = regexp.MustCompile(`exit ramp|interchange ramp`)
 	entranceRampPattern = regexp.MustCompile(`(the|^|\.) ?on ramp`)
 )
@@ -91,10 +91,10 @@ func (l *location) parseCityText(e event) {
 	l.direction = cmp.Or(l.direction, findOnlyDirection(shortBoundPattern, e.RoadwayName))
 	if match := cityRampPattern.FindStringSubmatch(e.RoadwayName); match != nil {
 		l.part = partRamp
-		if match[1] == "of" {
-			l.rampFrom = l.carriageway
-		} else {
+		if match[1] == "on" {
 			l.rampTo = l.carriageway
+		} else {
+			l.rampFrom = l.carriageway
 		}
 	}
 }

@@ -54,7 +54,10 @@ func placePoint(network *roadgraph.Network, l location, point geo.Point) []roadg
 	case l.part == partFrontageRoad:
 		return selectStreetSides(streets, l.direction)
 	case l.part == partIntersection:
-		return placeOnNamedStreets(streets, l.roadNames, "")
+		if positions := placeOnNamedStreets(streets, l.roadNames, ""); len(positions) > 0 {
+			return positions
+		}
+		return selectBothSides(filterPositions(streets, func(p roadgraph.Position) bool { return p.Segment.Road.Class == api.RoadClassArterial }))
 	case l.routeNumber == "":
 		if positions := placeOnNamedStreets(streets, l.roadNames, l.direction); len(positions) > 0 {
 			return positions
@@ -63,19 +66,19 @@ func placePoint(network *roadgraph.Network, l location, point geo.Point) []roadg
 	return selectStreetSides(filterPositions(streets, func(p roadgraph.Position) bool { return p.DistanceMi <= unnamedRadiusMi }), l.direction)
 }
 
-// placeOnRoute returns the nearest position on the stated side, or on both sides without one.
+// placeOnRoute returns the nearest position on each side that c includes.
 func placeOnRoute(network *roadgraph.Network, c carriageway, point geo.Point) []roadgraph.Position {
 	candidates := filterPositions(network.FindNearby(point, routeRadiusMi), func(p roadgraph.Position) bool {
 		return p.Segment.Road.Class != api.RoadClassRamp && c.includes(p.Segment)
 	})
-	if c.direction == "" {
-		return selectBothSides(candidates)
+	if len(candidates) > 0 && candidates[0].Segment.Road.Direction == c.direction {
+		return candidates[:1]
 	}
-	return candidates[:min(len(candidates), 1)]
+	return selectBothSides(candidates)
 }
 
 // includes compares the signed direction. Where a loop changes its sign, the feed and the network
-// can name different axes; the heading then decides.
+// can name different axes. The heading then decides, or both sides match if it is inconclusive.
 func (c carriageway) includes(segment *roadgraph.Segment) bool {
 	road := segment.Road
 	if strings.TrimLeftFunc(road.Ref, func(r rune) bool { return !unicode.IsDigit(r) }) != c.routeNumber {
@@ -86,7 +89,7 @@ func (c carriageway) includes(segment *roadgraph.Segment) bool {
 	}
 	statedDeg := compassHeadingsDeg[c.direction]
 	isOtherAxis := geo.HeadingDifferenceDeg(statedDeg, compassHeadingsDeg[road.Direction]) == 90
-	return isOtherAxis && geo.HeadingDifferenceDeg(statedDeg, segment.HeadingDeg()) < 90
+	return isOtherAxis && geo.HeadingDifferenceDeg(statedDeg, segment.HeadingDeg()) < minOppositeAngleDeg
 }
 
 // placeOnNamedStreets returns the sides of each street that roadNames mentions, nearest first.
@@ -137,7 +140,7 @@ func selectStreetSides(candidates []roadgraph.Position, direction api.Direction)
 	candidates = filterPositions(candidates, func(p roadgraph.Position) bool {
 		return geo.HeadingDifferenceDeg(p.HeadingDeg, compassHeadingsDeg[direction]) <= maxStreetDeviationDeg
 	})
-	return candidates[:min(len(candidates), 1)]
+	return selectFirst(candidates)
 }
 
 // selectBothSides returns the first candidate and the next one on the other side of its road.
@@ -148,6 +151,10 @@ func selectBothSides(candidates []roadgraph.Position) []roadgraph.Position {
 			return []roadgraph.Position{nearest, other}
 		}
 	}
+	return selectFirst(candidates)
+}
+
+func selectFirst(candidates []roadgraph.Position) []roadgraph.Position {
 	return candidates[:min(len(candidates), 1)]
 }
 

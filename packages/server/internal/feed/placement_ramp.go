@@ -10,25 +10,31 @@ import (
 // maxRampSegmentCount limits the walk along a ramp to the freeway at its end.
 const maxRampSegmentCount = 8
 
-// placeOnRamp returns the nearest ramp that leaves l.rampFrom and joins l.rampTo. It never
-// returns the mainline.
+// placeOnRamp returns the nearest ramp that leaves l.rampFrom and joins l.rampTo, and never the
+// mainline. A ramp directly under the event needs to match only one of the two, since the network
+// may lack the other's route number.
 func placeOnRamp(network *roadgraph.Network, l location) []roadgraph.Position {
 	listPrevious := func(s *roadgraph.Segment) []roadgraph.SegmentIndex { return network.Incoming(s.From) }
 	listNext := func(s *roadgraph.Segment) []roadgraph.SegmentIndex { return network.Outgoing(s.To) }
-	radiusMi := routeRadiusMi
-	if l.rampFrom.routeNumber == "" && l.rampTo.routeNumber == "" {
-		radiusMi = unnamedRadiusMi
-	}
+	hasFrom, hasTo := l.rampFrom.routeNumber != "", l.rampTo.routeNumber != ""
 
-	for _, position := range network.FindNearby(l.point, radiusMi) {
+	var partialMatches []roadgraph.Position
+	for _, position := range network.FindNearby(l.point, routeRadiusMi) {
 		ramp := position.Segment
-		if ramp.Road.Class == api.RoadClassRamp &&
-			(l.rampFrom.routeNumber == "" || reachesCarriageway(network, ramp, l.rampFrom, listPrevious, maxRampSegmentCount)) &&
-			(l.rampTo.routeNumber == "" || reachesCarriageway(network, ramp, l.rampTo, listNext, maxRampSegmentCount)) {
+		if ramp.Road.Class != api.RoadClassRamp {
+			continue
+		}
+		leavesFrom := hasFrom && reachesCarriageway(network, ramp, l.rampFrom, listPrevious, maxRampSegmentCount)
+		joinsTo := hasTo && reachesCarriageway(network, ramp, l.rampTo, listNext, maxRampSegmentCount)
+		isUnder := position.DistanceMi <= unnamedRadiusMi
+		if leavesFrom == hasFrom && joinsTo == hasTo && (hasFrom || hasTo || isUnder) {
 			return []roadgraph.Position{position}
 		}
+		if isUnder && (leavesFrom || joinsTo) {
+			partialMatches = append(partialMatches, position)
+		}
 	}
-	return nil
+	return selectFirst(partialMatches)
 }
 
 // reachesCarriageway follows ramps from ramp to target. It stops at a street, where an exit ends
