@@ -16,6 +16,11 @@ export const FIX_INTERVAL_MS = 1000;
 /** Where the car is parked at first, in Chandler. */
 export const HOME: LatLng = { lat: 33.301, lng: -111.859 };
 
+export type CarSettings = Pick<
+  DriveSimulator,
+  'mph' | 'stopOffsetMi' | 'isLeavingRoute' | 'hasGps' | 'getTrafficMph'
+>;
+
 export class DriveSimulator {
   /** The speed at which the car moves until it reaches `stopOffsetMi`. */
   mph = 0;
@@ -25,6 +30,8 @@ export class DriveSimulator {
   isLeavingRoute = false;
   /** Without GPS the car keeps moving and reports nothing. */
   hasGps = true;
+  /** Limits the speed at an offset along the path. */
+  getTrafficMph?: (offsetMi: number) => number;
   private line = measureLine([HOME]);
   private lateralMi = 0;
 
@@ -44,6 +51,19 @@ export class DriveSimulator {
     return Math.min(this.stopOffsetMi, this.lengthMi) - this.offsetMi;
   }
 
+  update(settings: Partial<CarSettings>): void {
+    Object.assign(this, settings);
+  }
+
+  /** Returns the position and heading `distanceMi` ahead on the path. */
+  getPositionAhead(distanceMi: number) {
+    const offsetMi = this.offsetMi + distanceMi;
+    return {
+      ...getPointAtOffset(this.line, offsetMi),
+      headingDeg: getBearingAtOffset(this.line, offsetMi),
+    };
+  }
+
   parkAt(point: LatLng): void {
     this.setPath([point], 0);
   }
@@ -58,19 +78,22 @@ export class DriveSimulator {
     this.offsetMi = offsetMi;
     this.stopOffsetMi = Infinity;
     this.mph = 0;
+    this.getTrafficMph = undefined;
     this.isLeavingRoute = false;
     this.lateralMi = 0;
     this.reportFix(0, 0);
   }
 
   private step(): void {
-    const stepMi = (this.mph * FIX_INTERVAL_MS) / HOUR_MS;
+    const trafficMph = this.getTrafficMph?.(this.offsetMi) ?? Infinity;
+    const mph = Math.min(this.mph, trafficMph);
+    const stepMi = (mph * FIX_INTERVAL_MS) / HOUR_MS;
     if (this.isLeavingRoute) {
       this.lateralMi += stepMi;
-      this.reportFix(this.mph, 90);
+      this.reportFix(mph, 90);
     } else if (this.lateralMi > 0) {
       this.lateralMi = Math.max(0, this.lateralMi - stepMi);
-      this.reportFix(this.mph, -90);
+      this.reportFix(mph, -90);
     } else {
       const distanceMi = Math.max(0, Math.min(stepMi, this.remainingMi));
       this.offsetMi += distanceMi;
@@ -82,8 +105,7 @@ export class DriveSimulator {
     if (!this.hasGps) {
       return;
     }
-    const bearingDeg = getBearingAtOffset(this.line, this.offsetMi);
-    const pathPoint = getPointAtOffset(this.line, this.offsetMi);
+    const { headingDeg: bearingDeg, ...pathPoint } = this.getPositionAhead(0);
     this.location.emitFix({
       ...movePoint(pathPoint, bearingDeg + 90, this.lateralMi),
       speedMps: mph / MPH_PER_METER_PER_SECOND,

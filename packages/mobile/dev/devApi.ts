@@ -21,6 +21,7 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  link: string;
 }
 
 export interface ClockReading {

@@ -6,7 +6,8 @@
     <link rel="icon" href="data:," />
     <title>Covey preview</title>
   </head>
-  <body style="margin: 0; display: grid; place-items: center; height: 100vh">
-    <iframe title="Covey" src="/phone.html" width="390" height="844"></iframe>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

@@ -12,7 +12,7 @@ export interface TranscriptEntry {
 
 export class BrowserSpeaker extends FakeSpeaker {
   readonly transcript: TranscriptEntry[] = [];
-  isAloud = false;
+  private isAloud = false;
   private cancelUtterance?: Unsubscribe;
 
   constructor(private readonly clock: Clock) {
@@ -21,6 +21,10 @@ export class BrowserSpeaker extends FakeSpeaker {
 
   get hasVoices(): boolean {
     return speechSynthesis.getVoices().length > 0;
+  }
+
+  setAloud(isAloud: boolean): void {
+    this.isAloud = isAloud;
   }
 
   override speak(text: string): Promise<UtteranceResult> {

@@ -1,16 +1,11 @@
 // Moves the simulated car whose GPS fixes the app receives.
 
 import type { Page } from '@playwright/test';
-import { FIX_INTERVAL_MS, type DriveSimulator } from '../../dev/DriveSimulator';
+import { FIX_INTERVAL_MS, type CarSettings } from '../../dev/DriveSimulator';
 import { HOUR_MS } from '../../src/helpers/time';
 import type { LatLng } from '../../src/platform';
 
 const DEFAULT_MPH = 60;
-
-type CarState = Pick<
-  DriveSimulator,
-  'mph' | 'stopOffsetMi' | 'isLeavingRoute' | 'hasGps'
->;
 
 /** The car is parked at `HOME` whenever the app starts. */
 export class Car {
@@ -59,10 +54,10 @@ export class Car {
     return this.update({ hasGps });
   }
 
-  private update(state: Partial<CarState>): Promise<void> {
+  private update(settings: Partial<CarSettings>): Promise<void> {
     return this.page.evaluate(
-      values => void Object.assign(window.preview.car, values),
-      state
+      values => window.preview.car.update(values),
+      settings
     );
   }
 }
