@@ -28,6 +28,6 @@ func (a *App) createRouteServices() error {
 
 func (a *App) connectRouteServices() {
 	a.handlers.RouteHandlers = httpapi.RouteHandlers{Routes: a.Routes}
-	a.handlers.TripHandlers = httpapi.TripHandlers{Trips: a.Trips /*, Incidents: a.Incidents*/}
+	a.handlers.TripHandlers = httpapi.TripHandlers{Trips: a.Trips, Incidents: a.Incidents}
 	jobs.RegisterRouteTasks(a.Jobs, a.Routes, a.Trips)
 }
