@@ -1,17 +1,12 @@
 // Quantities in the words of a traffic reporter.
+import { roundDistance } from '../helpers/distance';
 import { formatCount, roundMinutes } from '../helpers/format';
-
-const FEET_PER_MILE = 5280;
-const MAX_DISTANCE_IN_FEET_MI = 0.18;
 
 /** "1.8 miles", "1 mile", "half a mile" or "500 feet" */
 export function describeDistance(distanceMi: number): string {
-  if (distanceMi < MAX_DISTANCE_IN_FEET_MI) {
-    const hundredsOfFeet = Math.round((distanceMi * FEET_PER_MILE) / 100);
-    return `${Math.max(1, hundredsOfFeet) * 100} feet`;
-  }
-  const roundedMi = Math.round(distanceMi * 10) / 10;
-  return roundedMi === 0.5 ? 'half a mile' : formatCount(roundedMi, 'mile');
+  const { value, unit } = roundDistance(distanceMi);
+  if (unit === 'ft') return `${value} feet`;
+  return value === 0.5 ? 'half a mile' : formatCount(value, 'mile');
 }
 
 /** "14 miles an hour" */

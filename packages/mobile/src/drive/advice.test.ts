@@ -146,6 +146,14 @@ describe('slowdown warnings', () => {
     ]);
   });
 
+  it('says nothing about speeds that are over 15 minutes old', () => {
+    const drive = new TestDrive(freeway);
+    drive.setSpeeds(buildSpeeds(freeway, queue));
+    drive.driveFor(15 * 60, { mph: 0 });
+    drive.driveTo(4);
+    expect(drive.sentences).toEqual([]);
+  });
+
   it('warns again for a separate queue', () => {
     const drive = new TestDrive(freeway);
     drive.setSpeeds(buildSpeeds(freeway, queue, JAM));

@@ -5,6 +5,7 @@ import {
   getLiveShare,
   getRemainingMin,
   getTravelMin,
+  hasFreshSpeeds,
   listPassesAfter,
 } from './driveRoute';
 import { isOffsetKnown } from './signal';
@@ -104,7 +105,7 @@ function evaluateAlternate(
   const alternate = findAlternate(state, point);
   if (
     !alternate ||
-    alternate.incidentsAsOfMs === null ||
+    !alternate.hasIncidentData ||
     isAlternateClosed(state, point)
   ) {
     return null;
@@ -115,6 +116,8 @@ function evaluateAlternate(
   const isDetour = isClosedAfter(active, point.offsetMi, nowMs);
   const isFaster =
     savingMin >= MIN_SAVING_MIN &&
+    hasFreshSpeeds(active, nowMs) &&
+    hasFreshSpeeds(alternate, nowMs) &&
     getLiveShare(alternate, point.alternateOffsetMi) >= MIN_RELIABLE_LIVE_SHARE;
   return isDetour || isFaster ? { ...point, savingMin, isDetour } : null;
 }

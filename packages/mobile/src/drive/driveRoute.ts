@@ -1,5 +1,6 @@
 // Builds a route for driving and answers questions about positions along it.
 import { decodePolyline, measureLine } from '../helpers/polyline';
+import { MINUTE_MS } from '../helpers/time';
 import { mergeTrafficRuns, type TrafficRun } from '../helpers/trafficRuns';
 import type {
   DriveRoute,
@@ -12,6 +13,7 @@ import type {
 
 /** Added to an estimate for each crash or stalled vehicle. */
 export const INCIDENT_DELAY_MIN = 3;
+export const MAX_SPEED_AGE_MS = 15 * MINUTE_MS;
 const MIN_ESTIMATE_MPH = 1;
 
 export function createRoutePath(
@@ -35,7 +37,8 @@ export function createDriveRoute(path: RoutePath): DriveRoute {
       speeds: [],
       cumulativeMin: [],
       passes: [],
-      incidentsAsOfMs: null,
+      hasIncidentData: false,
+      asOfMs: null,
     },
     []
   );
@@ -46,14 +49,13 @@ export function applySpeeds(
   route: DriveRoute,
   segmentSpeeds: readonly SegmentSpeed[]
 ): DriveRoute {
-  const speedsById = new Map<string | undefined, SegmentSpeed>(
-    segmentSpeeds
-      .filter(speed => speed.mph !== undefined)
-      .map(speed => [speed.segmentId, speed])
-  );
-  const speeds = route.segments.map(({ segmentId }) =>
-    speedsById.get(segmentId)
-  );
+  const speeds = new Array<SegmentSpeed | undefined>(route.segments.length);
+  for (const speed of segmentSpeeds) {
+    if (speed.mph === undefined) continue;
+    for (const index of route.indexesBySegmentId.get(speed.segmentId) ?? []) {
+      speeds[index] = speed;
+    }
+  }
   let totalMin = 0;
   const cumulativeMin = route.segments.map((segment, index) => {
     const startMin = totalMin;
@@ -61,6 +63,11 @@ export function applySpeeds(
     return startMin;
   });
   return { ...route, speeds, cumulativeMin };
+}
+
+/** Older speeds are still drawn, but nothing is said on their basis. */
+export function hasFreshSpeeds({ asOfMs }: DriveRoute, nowMs: number): boolean {
+  return asOfMs !== null && nowMs - asOfMs <= MAX_SPEED_AGE_MS;
 }
 
 function getMinutesPerMile(segment: RouteSegment, speed?: SegmentSpeed) {

@@ -22,7 +22,7 @@ const MIN_STANDSTILL_BASELINE_MS = 3 * SECOND_MS;
 const MIN_NOISE_M = 15;
 const STOPPED_BELOW_MPH = 1;
 /** Above walking pace. Slower movement has no reliable heading. */
-const DRIVING_ABOVE_MPH = 5;
+export const DRIVING_ABOVE_MPH = 5;
 
 export function createMotion(nowMs: number): Motion {
   return {
@@ -32,6 +32,7 @@ export function createMotion(nowMs: number): Motion {
     speedMph: null,
     lastSpeedMph: 0,
     headingDeg: null,
+    lastHeadingDeg: null,
     stoppedSinceMs: null,
     lastMovedAtMs: nowMs,
   };
@@ -79,6 +80,7 @@ export function applyFix(
       : deriveSpeedMph(fix, origin, baselineFixes[0]);
   const isDriving = speedMph !== null && speedMph > DRIVING_ABOVE_MPH;
   const isStopped = speedMph !== null && speedMph < STOPPED_BELOW_MPH;
+  const headingDeg = isDriving ? getHeadingDeg(fix, origin) : null;
   const { stoppedSinceMs } = expireMotion(motion, nowMs);
   return {
     fix,
@@ -87,7 +89,8 @@ export function applyFix(
     baselineFixes: reportedMph > 0 ? [fix] : [...baselineFixes, fix],
     speedMph,
     lastSpeedMph: speedMph ?? motion.lastSpeedMph,
-    headingDeg: isDriving ? getHeadingDeg(fix, origin) : null,
+    headingDeg,
+    lastHeadingDeg: headingDeg ?? motion.lastHeadingDeg,
     stoppedSinceMs: isStopped ? (stoppedSinceMs ?? nowMs) : null,
     lastMovedAtMs: isDriving ? nowMs : motion.lastMovedAtMs,
   };

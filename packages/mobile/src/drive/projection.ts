@@ -9,6 +9,7 @@ import { findEdgeIndex, type MeasuredLine } from '../helpers/polyline';
 
 /** Lateral miles that one mile of difference from the expected offset costs. */
 const OFFSET_COST_WEIGHT = 0.3;
+const MIN_MILES_PER_LAT_DEGREE = 68.7;
 
 export interface Projection {
   offsetMi: number;
@@ -45,6 +46,12 @@ export function projectOntoLine(
     const start = line.points[index];
     const end = line.points[index + 1];
     if (!start || !end) break;
+    // Rejects most edges without trigonometry.
+    const latGapDeg = Math.max(
+      Math.min(start.lat, end.lat) - point.lat,
+      point.lat - Math.max(start.lat, end.lat)
+    );
+    if (latGapDeg * MIN_MILES_PER_LAT_DEGREE > maxDistanceMi) continue;
     const { fraction, distanceMi } = projectOntoEdge(point, start, end);
     if (distanceMi > maxDistanceMi) continue;
     if (

@@ -1,5 +1,9 @@
 // Finds queues of slow traffic and warns a fast driver once about each.
-import { findSegmentIndex, getSegmentEndMi } from './driveRoute';
+import {
+  findSegmentIndex,
+  getSegmentEndMi,
+  hasFreshSpeeds,
+} from './driveRoute';
 import { isOffsetKnown } from './signal';
 import type { DriveRoute, DriveState, SegmentSpeed, Transition } from './types';
 
@@ -46,8 +50,8 @@ export function listTrafficQueues(route: DriveRoute): TrafficQueue[] {
 }
 
 /** Returns the first congested segment in range that is much slower than the driver. */
-function findSpeedDrop({ active, motion, progress }: DriveState) {
-  if (motion.speedMph === null) return null;
+function findSpeedDrop({ active, motion, nowMs, progress }: DriveState) {
+  if (motion.speedMph === null || !hasFreshSpeeds(active, nowMs)) return null;
   const maxMph = motion.speedMph - MIN_SPEED_DROP_MPH;
   const lastIndex = findSegmentIndex(
     active,

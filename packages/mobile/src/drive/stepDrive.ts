@@ -114,11 +114,11 @@ function storeEvent(
       return updateRoute(state, event.routeId, route => ({
         ...route,
         passes: locateIncidents(route, event.incidents),
-        incidentsAsOfMs: event.asOfMs,
+        hasIncidentData: true,
       }));
     case 'speeds':
       return updateRoute(state, event.routeId, route =>
-        applySpeeds(route, event.speeds)
+        applySpeeds({ ...route, asOfMs: event.asOfMs }, event.speeds)
       );
     case 'alternate':
       return setRoutes(state, state.active, [

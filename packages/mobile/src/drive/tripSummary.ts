@@ -21,6 +21,7 @@ export interface TripSummary {
   hasArrived: boolean;
   isComplete: boolean;
   alertCount: number;
+  hasSharedSpeed: boolean;
   /** As estimated at departure; only for a complete trip. */
   bestAlternate: RouteEstimate | undefined;
 }
@@ -50,6 +51,10 @@ export function summarizeTrip(state: DriveState): TripSummary {
     hasArrived,
     isComplete,
     alertCount: state.history.alertedIncidentIds.length,
+    hasSharedSpeed:
+      state.settings.sharingEnabled &&
+      isComplete &&
+      state.disconnectedSinceMs === null,
     bestAlternate: isComplete ? findBestRoute(alternates) : undefined,
   };
 }

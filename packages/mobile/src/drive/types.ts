@@ -37,8 +37,10 @@ export interface DriveRoute extends RoutePath {
   cumulativeMin: readonly number[];
   /** Sorted by `offsetMi`. */
   passes: readonly IncidentPass[];
-  /** When the incidents were last known to be current. */
-  incidentsAsOfMs: number | null;
+  /** False until the first list of incidents, which can be empty. */
+  hasIncidentData: boolean;
+  /** When the server last confirmed the data; null before the first speeds. */
+  asOfMs: number | null;
 }
 
 /** A position where an alternate leaves the active route. */
@@ -67,6 +69,8 @@ export interface Motion {
   lastSpeedMph: number;
   /** The direction of travel; null when too slow to tell. */
   headingDeg: number | null;
+  /** The last known heading, which a stopped car keeps. */
+  lastHeadingDeg: number | null;
   /** The start of an unbroken run of fixes at a standstill. */
   stoppedSinceMs: number | null;
   lastMovedAtMs: number;
@@ -159,13 +163,13 @@ export type Notice = Outage | 'offRoute' | 'backOnRoute';
 export type DriveInput =
   | { type: 'tick' }
   | { type: 'fix'; fix: LocationFix }
+  | { type: 'incidents'; routeId: string; incidents: readonly Incident[] }
   | {
-      type: 'incidents';
+      type: 'speeds';
       routeId: string;
-      incidents: readonly Incident[];
+      speeds: readonly SegmentSpeed[];
       asOfMs: number;
     }
-  | { type: 'speeds'; routeId: string; speeds: readonly SegmentSpeed[] }
   | { type: 'alternate'; path: RoutePath }
   | { type: 'connection'; isConnected: boolean }
   | { type: 'settings'; settings: DriveSettings }

@@ -1,4 +1,7 @@
 // The screens of a drive and of the spoken report.
+import { AudioReportScreen } from '../screens/main/AudioReport/AudioReportScreen';
+import { DriveScreen } from '../screens/main/Drive/DriveScreen';
+import { TripSummaryScreen } from '../screens/main/TripSummary/TripSummaryScreen';
 import { Stack } from './stack';
 
 export type DriveParamList = {
@@ -8,5 +11,17 @@ export type DriveParamList = {
 };
 
 export function renderDriveScreens() {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group
+      screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+    >
+      <Stack.Screen name="Drive" component={DriveScreen} />
+      <Stack.Screen
+        name="TripSummary"
+        component={TripSummaryScreen}
+        options={{ animation: 'fade' }}
+      />
+      <Stack.Screen name="AudioReport" component={AudioReportScreen} />
+    </Stack.Group>
+  );
 }

@@ -56,7 +56,6 @@ export class TestDrive {
       type: 'incidents',
       routeId,
       incidents,
-      asOfMs: this.nowMs,
     });
   }
 
@@ -64,7 +63,7 @@ export class TestDrive {
     speeds: SegmentSpeed[],
     routeId = this.state.active.route.id
   ): void {
-    this.dispatch({ type: 'speeds', routeId, speeds });
+    this.dispatch({ type: 'speeds', routeId, speeds, asOfMs: this.nowMs });
   }
 
   /** Sends one event per second: a fix, or a tick when the car reports none. */
