@@ -15,13 +15,13 @@ type routeServices struct {
 func (a *App) createRouteServices() error {
 	a.Trips = trip.NewService(a.DB, a.Clock)
 	a.Routes = route.NewService(route.Dependencies{
-		DB:    a.DB,
-		Clock: a.Clock,
-		//Roads:             a.Roads,
-		//Traffic:           a.Traffic,
-		//Incidents:         a.Incidents,
-		Trips: a.Trips,
-		//CountDriversToday: a.Community.CountDriversToday,
+		DB:                a.DB,
+		Clock:             a.Clock,
+		Roads:             a.Roads,
+		Traffic:           a.Traffic,
+		Incidents:         a.Incidents,
+		Trips:             a.Trips,
+		CountDriversToday: a.Community.CountDriversToday,
 	})
 	return nil
 }
