@@ -48,7 +48,7 @@ const LABEL_FONT = ['Inter Semibold', 'Inter Variable'];
 
 /** Line widths in points at zoom 8, 11, 14 and 17. */
 const ROAD_WIDTHS = {
-  residential: [0.2, 0.5, 3, 14],
+  residential: [0.2, 0.6, 3.5, 14],
   collector: [0.4, 1.2, 5, 20],
   arterial: [0.9, 2.6, 8, 28],
   ramp: [0.3, 1.2, 4, 16],
@@ -178,6 +178,7 @@ export function createMapStyle(isDark: boolean): StyleSpecification {
         type: 'background',
         paint: { 'background-color': palette.land },
       },
+      createRoadLayer('residential', palette.minorStreet),
       ...(['mountain', 'airport'] as const).map(kind => ({
         ...selectLandmarks(kind),
         type: 'fill' as const,
@@ -192,7 +193,6 @@ export function createMapStyle(isDark: boolean): StyleSpecification {
         },
       },
       createRoadLayer('arterial', palette.streetCasing, 1.5),
-      createRoadLayer('residential', palette.minorStreet),
       createRoadLayer('collector', palette.minorStreet),
       createRoadLayer('arterial', palette.street),
       createRoadLayer('ramp', palette.freeway),

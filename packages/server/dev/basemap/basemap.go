@@ -71,7 +71,7 @@ func (r *Renderer) getLines() []roadLine {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	if network := r.store.Current(); network != r.network {
-		r.network, r.lines = network, joinSegments(network)
+		r.network, r.lines = network, append(joinSegments(network), createDecorativeStreets(network)...)
 	}
 	return r.lines
 }

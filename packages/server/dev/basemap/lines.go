@@ -4,6 +4,7 @@ import (
 	"github.com/paulmach/orb"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/geo"
 	"covey.app/server/internal/roadgraph"
 )
 
@@ -13,6 +14,14 @@ type roadLine struct {
 	class    api.RoadClass
 	geometry orb.LineString
 	bound    orb.Bound
+}
+
+func newRoadLine(road roadgraph.Road, points []geo.Point) roadLine {
+	geometry := make(orb.LineString, len(points))
+	for index, point := range points {
+		geometry[index] = orb.Point{point.Lng, point.Lat}
+	}
+	return roadLine{name: road.Name, class: road.Class, geometry: geometry, bound: geometry.Bound()}
 }
 
 // joinSegments returns every road once, although a two-way road has a segment per direction.
@@ -25,18 +34,16 @@ func joinSegments(network *roadgraph.Network) []roadLine {
 			continue
 		}
 		segment := &segments[index]
-		line := roadLine{name: segment.Road.Name, class: segment.Road.Class}
+		road := segment.Road
+		var points []geo.Point
 		for ; segment != nil; segment = findContinuation(network, segment, isJoined) {
 			isJoined[segment.Index] = true
 			if segment.Reverse != roadgraph.NoSegment {
 				isJoined[segment.Reverse] = true
 			}
-			for _, point := range segment.Geometry {
-				line.geometry = append(line.geometry, orb.Point{point.Lng, point.Lat})
-			}
+			points = append(points, segment.Geometry...)
 		}
-		line.bound = line.geometry.Bound()
-		lines = append(lines, line)
+		lines = append(lines, newRoadLine(road, points))
 	}
 	return lines
 }
