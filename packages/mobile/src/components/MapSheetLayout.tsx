@@ -17,6 +17,7 @@ import { Row } from './Row';
 import { useSheetChromeProps } from './Sheet';
 
 const COLLAPSED_SHEET_HEIGHT = 84;
+const MIN_MAP_HEIGHT = 90;
 const MAP_MARGIN = 36;
 
 interface MapSheetLayoutProps {
@@ -28,6 +29,8 @@ interface MapSheetLayoutProps {
   hasBackButton?: boolean;
   /** The share of the screen's height that the sheet and footer take at rest. */
   sheetShare?: number;
+  /** The same in points, for content of a known height. It replaces `sheetShare`. */
+  sheetHeight?: number;
 }
 
 export function MapSheetLayout({
@@ -37,6 +40,7 @@ export function MapSheetLayout({
   headerRight,
   hasBackButton = true,
   sheetShare = 0.6,
+  sheetHeight,
 }: MapSheetLayoutProps) {
   const styles = useStyles();
   const chromeProps = useSheetChromeProps();
@@ -47,12 +51,17 @@ export function MapSheetLayout({
 
   const headerTop = insets.top + spacing.sm;
   const headerBottom = headerTop + touchTarget.standard + spacing.sm;
-  const restingHeight = Math.round(height * sheetShare);
+  const restingHeight = Math.round(
+    Math.min(
+      sheetHeight ?? height * sheetShare,
+      height - headerBottom - MIN_MAP_HEIGHT
+    )
+  );
   const snapPoints = useMemo(
     () => [
       Math.min(footerHeight + COLLAPSED_SHEET_HEIGHT, restingHeight - 1),
       restingHeight,
-      Math.max(height - headerBottom, restingHeight + 1),
+      height - headerBottom,
     ],
     [footerHeight, restingHeight, height, headerBottom]
   );

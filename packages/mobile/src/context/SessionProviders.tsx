@@ -5,6 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { UserSession } from '../services/SessionManager';
 import { SessionContext } from './AuthContext';
+import { DriveProvider } from './DriveContext';
 import { RealtimeProvider } from './RealtimeContext';
 import { RecordingProvider } from './RecordingContext';
 
@@ -15,6 +16,7 @@ import { RecordingProvider } from './RecordingContext';
 const providers: ComponentType<PropsWithChildren>[] = [
   RealtimeProvider,
   RecordingProvider,
+  DriveProvider,
   BottomSheetModalProvider,
 ];
 

@@ -73,3 +73,9 @@ export function formatRoadLocation(road: Schemas['Road']): string {
     ? `${formatRoad(road)} at ${road.crossStreet}`
     : formatRoad(road);
 }
+
+/** "4:05" or "1:04:05" */
+export function formatElapsedTime(durationMs: number): string {
+  const time = new Date(Math.max(0, durationMs)).toISOString().slice(11, 19);
+  return time.replace(/^00:0|^00:|^0/, '');
+}

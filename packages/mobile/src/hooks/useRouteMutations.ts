@@ -50,12 +50,14 @@ export function useSaveRoute(routeId: string | undefined) {
   });
 }
 
-export function useDeleteRoute() {
+/** `onDeleted` runs first, while the screen about the route is still mounted. */
+export function useDeleteRoute(onDeleted: () => void) {
   const { api, queryClient } = useSession();
   const updateRoutes = useUpdateRoutes();
   return useMutation({
     mutationFn: (routeId: string) => deleteRoute(api, routeId),
     onSuccess: (_, routeId) => {
+      onDeleted();
       updateRoutes(routes => routes.filter(route => route.id !== routeId));
       removeRouteQueries(queryClient, routeId);
       void queryClient.invalidateQueries(getRemindersQuery(api));

@@ -9,10 +9,11 @@ import Map from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReminderNotifications } from '../hooks/useReminderNotifications';
+import { HomeScreen } from '../screens/main/Home/HomeScreen';
 import { typography, useTheme } from '../theme';
 import { SettingsTab } from './accountScreens';
 import { TrafficTab } from './incidentScreens';
-import { HomeTab } from './routeScreens';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 54;
@@ -26,6 +27,8 @@ function buildTabOptions(Glyph: LucideIcon): BottomTabNavigationOptions {
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The tabs stay mounted under every other screen of a signed-in user.
+  useReminderNotifications();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -38,7 +41,7 @@ export function TabNavigator() {
     >
       <Tab.Screen
         name="Home"
-        component={HomeTab}
+        component={HomeScreen}
         options={buildTabOptions(House)}
       />
       <Tab.Screen

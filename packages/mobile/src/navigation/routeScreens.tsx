@@ -1,4 +1,9 @@
 // The screens that create, show and compare routes.
+import { AlternatesScreen } from '../screens/main/Alternates/AlternatesScreen';
+import { CompareScreen } from '../screens/main/Compare/CompareScreen';
+import { RemindersScreen } from '../screens/main/Reminders/RemindersScreen';
+import { RouteDetailScreen } from '../screens/main/RouteDetail/RouteDetailScreen';
+import { RouteEditorScreen } from '../screens/main/RouteEditor/RouteEditorScreen';
 import type { Schemas } from '../services/schemas';
 import { Stack } from './stack';
 
@@ -11,7 +16,15 @@ export type RouteParamList = {
 };
 
 export function renderRouteScreens() {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
+      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="Alternates" component={AlternatesScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+    </Stack.Group>
+  );
 }
 
 export interface RouteEditorParams {
@@ -24,5 +37,3 @@ export interface RouteEditorParams {
   /** Saves the new route into the group of this one. */
   alternateOfRouteId?: string;
 }
-
-export const HomeTab = () => null;

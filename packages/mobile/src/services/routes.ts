@@ -5,7 +5,6 @@ import type { ApiClient } from './ApiClient';
 import type { Schemas } from './schemas';
 
 export const MAX_ROUTE_COUNT = 20;
-export const MAX_ROUTE_NAME_LENGTH = 40;
 
 type Route = Schemas['Route'];
 

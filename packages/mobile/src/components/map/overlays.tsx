@@ -31,6 +31,24 @@ export function buildTrafficLines(
   }));
 }
 
+/** Draws `points` in one color. */
+export function buildPlainLine(
+  id: string,
+  points: readonly Point[],
+  color: string,
+  colors: Colors,
+  overrides?: Partial<MapLine>
+): MapLine {
+  return {
+    id,
+    points: [...points],
+    color,
+    casingColor: colors.routeCasing,
+    width: ROUTE_LINE_WIDTH,
+    ...overrides,
+  };
+}
+
 /** Marks the start, the stops and the end. An unset waypoint is skipped. */
 export function buildWaypointMarkers(
   waypoints: readonly (Point | undefined)[]

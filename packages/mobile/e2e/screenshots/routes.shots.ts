@@ -1,0 +1,119 @@
+// Home, Route Detail, Alternates, Compare and reminders.
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE_MS, DAY_MS } from '../../src/helpers/time';
+import { expect, HOME, test, WORK } from '../support';
+import type { Backend } from '../support/Backend';
+import {
+  chooseRouteOption,
+  createAlternate,
+  getButton,
+  getRouteCard,
+  savePlaces,
+} from '../support/routeSteps';
+import type { TestUser } from '../support/TestUser';
+
+const LONGEST_NAME = 'Weekday school run by way of the library';
+
+async function createRushHour(backend: Backend, user: TestUser) {
+  const waypoints = [
+    { ...HOME, label: 'Home' },
+    { ...WORK, label: 'Work' },
+  ];
+  const commute = await user.createRoute({ waypoints });
+  const second = await createAlternate(user, [commute], 'Price Freeway');
+  const third = await createAlternate(
+    user,
+    [commute, second],
+    'Back roads',
+    '#0E8FA3'
+  );
+  await backend.setTraffic([...second.segmentIds, ...third.segmentIds], 0.9);
+  await backend.setRushHourTraffic(commute);
+  await (await backend.createUser()).reportIncident(commute, 12);
+  await (
+    await backend.createUser()
+  ).reportIncident(commute, 16, { type: 'roadwork' });
+  for (const [index, minutes] of [29, 31, 27].entries()) {
+    const startedAtMs = (await backend.getNowMs()) - (3 - index) * DAY_MS;
+    await user.call('PUT', `/trips/${randomUUID()}`, {
+      routeId: commute.id,
+      startedAt: new Date(startedAtMs),
+      endedAt: new Date(startedAtMs + minutes * MINUTE_MS),
+      distanceMi: commute.lengthMi,
+      coveredShare: 1,
+    });
+  }
+  return commute;
+}
+
+test('rush hour', async ({ page, phone, backend, user }) => {
+  await createRushHour(backend, user);
+  await phone.openApp(user);
+  await expect(page.getByText('Crash on')).toBeVisible();
+  await phone.takeScreenshots('home');
+  await getRouteCard(page, 'Commute').click();
+  await expect(page.getByText('Usually')).toBeAttached();
+  await phone.takeScreenshots('route-detail');
+  await page.getByText('Left at').last().scrollIntoViewIfNeeded();
+  await phone.takeScreenshots('route-detail-trips');
+  await getButton(page, 'Alternates').click();
+  await phone.takeScreenshots('alternates');
+  await getButton(page, 'Compare').click();
+  await phone.takeScreenshots('compare');
+  await getButton(page, 'Choose routes').click();
+  await getButton(page, 'Done').hover();
+  await phone.takeScreenshots('compare-choose');
+});
+
+test('home without routes', async ({ page, phone, user }) => {
+  await savePlaces(user);
+  const routesRequested = new Promise<() => Promise<void>>(
+    resolve =>
+      void page.route('**/routes', route => resolve(() => route.abort()), {
+        times: 1,
+      })
+  );
+  await phone.openApp(user);
+  const failRequest = await routesRequested;
+  await phone.takeScreenshots('home-loading');
+  await failRequest();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await phone.takeScreenshots('home-error');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('No routes yet')).toBeVisible();
+  await phone.takeScreenshots('home-empty');
+});
+
+test('long name, offline and denied', async ({ page, phone, user }) => {
+  await user.createRoute({ name: LONGEST_NAME });
+  await phone.openApp(user);
+  await expect(getRouteCard(page, LONGEST_NAME)).toBeVisible();
+  await phone.setOffline(true);
+  await phone.takeScreenshots('home-offline');
+  await phone.setOffline(false);
+  await phone.setLocationPermission('denied');
+  await phone.takeScreenshots('home-location-denied');
+  await getRouteCard(page, LONGEST_NAME).click();
+  await phone.takeScreenshots('route-detail-location-denied');
+  await getButton(page, 'Route options').click();
+  await getButton(page, 'Delete route').hover();
+  await phone.takeScreenshots('route-menu');
+  await getButton(page, 'Delete route').click();
+  await phone.takeScreenshots('route-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Alternates').click();
+  await phone.takeScreenshots('alternates-empty');
+});
+
+test('reminders', async ({ page, phone, user }) => {
+  await user.createRoute();
+  await phone.openApp(user);
+  await chooseRouteOption(page, 'Commute', 'Departure reminders');
+  await getButton(page, 'Add reminder for Commute').click();
+  await getButton(page, 'Save reminder').hover();
+  await phone.takeScreenshots('reminder-editor');
+  await getButton(page, 'Save reminder').click();
+  await expect(getButton(page, 'Save reminder')).toBeHidden();
+  await phone.takeScreenshots('reminders');
+});

@@ -1,0 +1,29 @@
+// Starts a drive on a route. Disabled while the location permission is denied.
+import Navigation from 'lucide-react-native/icons/navigation';
+
+import { useLocationPermission } from '../../context/LocationPermissionContext';
+import { useStartDrive } from '../../hooks/useStartDrive';
+import type { Schemas } from '../../services/schemas';
+import { Button, type ButtonProps } from '../Button';
+
+interface StartDriveButtonProps extends Partial<ButtonProps> {
+  route: Schemas['Route'];
+}
+
+export function StartDriveButton({
+  route,
+  ...buttonProps
+}: StartDriveButtonProps) {
+  const { startDrive, isStarting } = useStartDrive();
+  const { isDenied } = useLocationPermission();
+  return (
+    <Button
+      label="Start drive"
+      icon={Navigation}
+      isDisabled={isDenied}
+      isLoading={isStarting}
+      onPress={() => startDrive(route)}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+// Fills the cache with what a drive needs, so that one can start offline.
+import { useEffect, useEffectEvent } from 'react';
+
+import { useSession } from '../../../context/AuthContext';
+import { useLiveData } from '../../../context/RealtimeContext';
+import { MINUTE_MS } from '../../../helpers/time';
+import { getRouteIncidentsQuery } from '../../../services/liveIncidents';
+import { getLiveQueryOptions } from '../../../services/realtime/LiveQueryWatcher';
+import { getRouteSegmentsQuery } from '../../../services/routes';
+import type { Schemas } from '../../../services/schemas';
+import { getRouteSpeedsQuery } from '../../../services/traffic';
+
+/** Live data of a route that is not on screen is fetched at most this often. */
+const PREFETCH_STALE_TIME_MS = 5 * MINUTE_MS;
+
+/** Runs whenever `updatedAtMs`, the time of the last fetch of `routes`, changes. */
+export function useOfflinePrefetch(
+  routes: readonly Schemas['Route'][] | undefined,
+  updatedAtMs: number
+): void {
+  const { api, queryClient } = useSession();
+  const { realtime } = useLiveData();
+
+  const prefetchRoutes = useEffectEvent(() => {
+    const staleTime = PREFETCH_STALE_TIME_MS;
+    for (const route of routes ?? []) {
+      void queryClient.prefetchQuery(getRouteSegmentsQuery(api, route));
+      void queryClient.prefetchQuery({
+        ...getLiveQueryOptions(getRouteSpeedsQuery(api, route), realtime),
+        staleTime,
+      });
+      void queryClient.prefetchQuery({
+        ...getLiveQueryOptions(getRouteIncidentsQuery(api, route), realtime),
+        staleTime,
+      });
+    }
+  });
+  useEffect(() => prefetchRoutes(), [updatedAtMs]);
+}

@@ -1,0 +1,174 @@
+import { createFakePlatform, flushPromises } from '../../dev/fakes';
+import { FakeApi, TEST_TOKENS } from '../../test/FakeApi';
+import { buildRoute, buildUser } from '../../test/fixtures';
+import { ApiError } from './apiError';
+import { getRoutesQuery } from './routes';
+import { SessionManager } from './SessionManager';
+
+const NEXT_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
+
+function getSession(manager: SessionManager) {
+  const state = manager.getState();
+  if (state.status !== 'signedIn')
+    throw new Error(`status is ${state.status}, expected signedIn`);
+  return state.session;
+}
+
+async function signIn() {
+  const platform = createFakePlatform();
+  const server = new FakeApi()
+    .reply('POST /auth/logout')
+    .reply('GET /routes', { items: [buildRoute()] });
+  const manager = new SessionManager(platform);
+  await manager.signIn({ ...TEST_TOKENS, user: buildUser() });
+
+  async function restart() {
+    const nextManager = new SessionManager(platform);
+    await nextManager.restore();
+    return getSession(nextManager);
+  }
+  return { platform, server, manager, restart, ...getSession(manager) };
+}
+
+async function signInWithExpiredToken() {
+  const context = await signIn();
+  context.server
+    .reply('POST /auth/refresh', NEXT_TOKENS)
+    .handle('GET /me', ({ authorization }) => {
+      if (authorization === `Bearer ${NEXT_TOKENS.accessToken}`)
+        return buildUser();
+      throw new ApiError({
+        status: 401,
+        code: 'unauthorized',
+        title: 'Sign in again.',
+      });
+    });
+  return context;
+}
+
+describe('an expired access token', () => {
+  test('is refreshed once for concurrent requests', async () => {
+    const { api, server, platform } = await signInWithExpiredToken();
+    await Promise.all([api.get('/me'), api.get('/me'), api.get('/me')]);
+    expect(server.listRequests('POST /auth/refresh')).toHaveLength(1);
+    expect(platform.tokenStore.tokens).toEqual(NEXT_TOKENS);
+  });
+
+  test('signs the user out when the refresh is refused', async () => {
+    const { api, server, manager } = await signInWithExpiredToken();
+    server.refuse('POST /auth/refresh', 401, 'unauthorized');
+    await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+    expect(manager.getState()).toEqual({
+      status: 'signedOut',
+      isExpired: true,
+    });
+  });
+
+  test.each([429, 500])(
+    'keeps the session when the refresh fails with %d',
+    async status => {
+      const { api, server, manager } = await signInWithExpiredToken();
+      server.refuse('POST /auth/refresh', status, 'failure');
+      await expect(api.get('/me')).rejects.toMatchObject({ status });
+      expect(manager.getState().status).toBe('signedIn');
+    }
+  );
+
+  test('keeps the session when the connection drops before the refresh', async () => {
+    const { api, server, manager } = await signInWithExpiredToken();
+    server.handle('GET /me', () => {
+      server.isReachable = false;
+      throw new ApiError({
+        status: 401,
+        code: 'unauthorized',
+        title: 'Sign in again.',
+      });
+    });
+    await expect(api.get('/me')).rejects.toMatchObject({
+      code: 'network_error',
+    });
+    expect(manager.getState().status).toBe('signedIn');
+  });
+
+  test('is not stored again by a refresh that ends after sign-out', async () => {
+    const { api, server, manager, platform } = await signInWithExpiredToken();
+    server.handle('POST /auth/refresh', () =>
+      manager.signOut().then(() => NEXT_TOKENS)
+    );
+    await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+    expect(platform.tokenStore.tokens).toBeNull();
+  });
+});
+
+describe('the saved cache', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers().restoreAllMocks());
+
+  async function cacheRoutes() {
+    const context = await signIn();
+    await context.queryClient.fetchQuery(getRoutesQuery(context.api));
+    context.server.isReachable = false;
+    await context.queryClient.refetchQueries();
+    await jest.advanceTimersByTimeAsync(5000);
+    return context;
+  }
+
+  test('restores the user and routes offline, also after a failed refetch', async () => {
+    const { initialUser, queryClient, api } = await (
+      await cacheRoutes()
+    ).restart();
+    expect(initialUser).toEqual(buildUser());
+    expect(queryClient.getQueryData(getRoutesQuery(api).queryKey)).toEqual([
+      buildRoute(),
+    ]);
+  });
+
+  test.each<[string, (json: string) => string]>([
+    [
+      'has another format version',
+      json => JSON.stringify({ ...JSON.parse(json), buster: 'other' }),
+    ],
+    ['is truncated', json => json.slice(0, 50)],
+  ])('is discarded without a sign-out when it %s', async (_, damage) => {
+    // The persister logs an unreadable cache.
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { store, restart } = await cacheRoutes();
+    await store.setItem(
+      'queries',
+      damage((await store.getItem('queries')) ?? '')
+    );
+    const { queryClient, api } = await restart();
+    expect(
+      queryClient.getQueryData(getRoutesQuery(api).queryKey)
+    ).toBeUndefined();
+  });
+});
+
+test('sign-out leaves nothing of the user, even after a late write', async () => {
+  const { platform, manager, store } = await signIn();
+  await store.setJson('reports', ['crash']);
+  await platform.push.schedule({
+    id: 'reminder',
+    routeId: 'route-1',
+    title: '',
+    body: '',
+    fireAtMs: 1,
+  });
+  await manager.signOut();
+  await store.setJson('reports', ['late']);
+  await flushPromises();
+
+  expect([...platform.keyValueStore.items]).toEqual([]);
+  expect(platform.tokenStore.tokens).toBeNull();
+  expect(platform.push.scheduledReminders).toEqual([]);
+});
+
+test('sign-out asks the server to revoke the refresh token', async () => {
+  const { server, manager } = await signIn();
+  await manager.signOut();
+  await flushPromises();
+  expect(server.listRequests('POST /auth/logout')).toMatchObject([
+    { body: { refreshToken: TEST_TOKENS.refreshToken } },
+  ]);
+});
