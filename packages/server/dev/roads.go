@@ -18,10 +18,7 @@ func (s *devServer) loadRoads(ctx context.Context) error {
 		return err
 	}
 	stored := roadgraph.NewStore(nil)
-	if err := stored.Reload(ctx, s.DB); err != nil {
-		return err
-	}
-	if reflect.DeepEqual(stored.Current().Segments(), network.Segments()) {
+	if stored.Reload(ctx, s.DB) == nil && reflect.DeepEqual(stored.Current().Segments(), network.Segments()) {
 		return nil
 	}
 	_, err = roadgraph.SaveNetwork(ctx, s.DB, network)

@@ -30,7 +30,7 @@ func buildPath(search *localSearch, positions []roadgraph.Position, observations
 		move, _ := search.findMove(positions[index-1], position, straightMi)
 		switch {
 		case move.isDirect && move.hasUTurn:
-			endMi = max(endMi, segment.LengthMi-position.OffsetMi)
+			endMi = max(endMi, segment.LengthMi-position.OffsetMi, findFarthestOffset(segment, observations[index-1:index+1]))
 			closeSpan()
 			startMi = max(0, segment.LengthMi-endMi)
 			segment, endMi = position.Segment, max(startMi, position.OffsetMi)
@@ -47,4 +47,19 @@ func buildPath(search *localSearch, positions []roadgraph.Position, observations
 	}
 	closeSpan()
 	return builder.Build()
+}
+
+// findFarthestOffset returns how far along segment the fixes of a moving car
+// reach. Their centroids alone would cut off the tip of a U-turn.
+func findFarthestOffset(segment *roadgraph.Segment, observations []observation) float64 {
+	farthestMi := 0.0
+	for _, observation := range observations {
+		if len(observation.fixes) >= parkedWindowSize {
+			continue
+		}
+		for _, fix := range observation.fixes {
+			farthestMi = max(farthestMi, geo.Project(segment.Geometry, fix.Point).OffsetMi)
+		}
+	}
+	return farthestMi
 }

@@ -19,6 +19,7 @@ const (
 type observation struct {
 	point      geo.Point
 	accuracyMi float64
+	fixes      []Fix // the cluster that point is the centroid of, if any
 }
 
 // clusterFixes replaces each run of nearby fixes with its centroid, which averages
@@ -69,5 +70,9 @@ func computeCentroid(fixes []Fix) observation {
 		sum.accuracyMi += fix.AccuracyM * meter
 	}
 	count := float64(len(fixes))
-	return observation{point: geo.Point{Lat: sum.point.Lat / count, Lng: sum.point.Lng / count}, accuracyMi: sum.accuracyMi / count}
+	return observation{
+		point:      geo.Point{Lat: sum.point.Lat / count, Lng: sum.point.Lng / count},
+		accuracyMi: sum.accuracyMi / count,
+		fixes:      fixes,
+	}
 }

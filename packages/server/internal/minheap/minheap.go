@@ -14,9 +14,6 @@ type Heap[Value any] struct {
 // Len returns the number of values.
 func (h *Heap[Value]) Len() int { return len(h.entries) }
 
-// Clear removes every value and keeps the allocated memory.
-func (h *Heap[Value]) Clear() { h.entries = h.entries[:0] }
-
 // Push adds value.
 func (h *Heap[Value]) Push(value Value, priority float64) {
 	h.entries = append(h.entries, entry[Value]{priority, value})

@@ -24,15 +24,8 @@ const (
 // ErrNoRoads means that a source has no drivable road inside its bounds.
 var ErrNoRoads = errors.New("no drivable road inside the bounds")
 
-// clippedWay is a run of a drivable way's nodes that lies inside the bounds.
-type clippedWay struct {
-	id         int64
-	nodeIDs    []int64
-	attributes wayAttributes
-}
-
 type builder struct {
-	nodes          map[int64]geo.Point
+	merges         nodeMerges
 	segments       []Segment
 	junctionCount  JunctionIndex
 	junctionByNode map[int64]JunctionIndex
@@ -48,13 +41,19 @@ func Build(source Source) (*Network, error) {
 	if source.Bounds.East-source.Bounds.West > MaxCoverageDeg || source.Bounds.North-source.Bounds.South > MaxCoverageDeg {
 		return nil, fmt.Errorf("bounds %+v are over %d degrees wide or high", source.Bounds, MaxCoverageDeg)
 	}
+	edges := splitWays(source)
 	b := &builder{
-		nodes:          source.Nodes,
+		merges:         mergeCoincidentNodes(edges),
+		segments:       make([]Segment, 0, 2*len(edges)),
 		junctionByNode: map[int64]JunctionIndex{},
 		segmentsByWay:  map[int64][]SegmentIndex{},
 		usedIDs:        map[uint64]bool{},
 	}
-	b.addWays(clipWays(source))
+	for _, edge := range edges {
+		if len(edge.line) > 1 {
+			b.addEdge(edge)
+		}
+	}
 	if len(b.segments) == 0 {
 		return nil, ErrNoRoads
 	}
@@ -71,71 +70,17 @@ func Build(source Source) (*Network, error) {
 	return network, nil
 }
 
-// clipWays returns the drivable ways, cut at every node that is missing or out of bounds.
-func clipWays(source Source) []clippedWay {
-	var ways []clippedWay
-	for _, way := range source.Ways {
-		attributes, isDrivable := parseTags(way.Tags)
-		if !isDrivable {
-			continue
-		}
-		start := 0
-		for end := 0; end <= len(way.NodeIDs); end++ {
-			if end < len(way.NodeIDs) {
-				if point, isFound := source.Nodes[way.NodeIDs[end]]; isFound && source.Bounds.Contains(point) {
-					continue
-				}
-			}
-			if end-start >= 2 {
-				ways = append(ways, clippedWay{id: way.ID, nodeIDs: way.NodeIDs[start:end], attributes: attributes})
-			}
-			start = end + 1
-		}
-	}
-	return ways
-}
-
-// addWays cuts each way at the nodes that it shares and adds the parts.
-func (b *builder) addWays(ways []clippedWay) {
-	useCounts := make(map[int64]int32, len(b.nodes))
-	for _, way := range ways {
-		for _, nodeID := range way.nodeIDs {
-			useCounts[nodeID]++
-		}
-	}
-	for _, way := range ways {
-		start := 0
-		for end := 1; end < len(way.nodeIDs); end++ {
-			if useCounts[way.nodeIDs[end]] > 1 || end == len(way.nodeIDs)-1 {
-				b.addEdge(way, way.nodeIDs[start:end+1])
-				start = end
-			}
-		}
-	}
-}
-
-// addEdge adds the road between two junctions, in equal parts of at most MaxSegmentLengthMi.
-func (b *builder) addEdge(way clippedWay, nodeIDs []int64) {
-	line := make([]geo.Point, len(nodeIDs))
-	for index, nodeID := range nodeIDs {
-		line[index] = b.nodes[nodeID].Round()
-	}
-	line = slices.Compact(line)
-	from, to := b.findJunction(nodeIDs[0]), b.findJunction(nodeIDs[len(nodeIDs)-1])
-	lengthMi := geo.LengthMi(line)
+// addEdge adds edge in equal parts of at most MaxSegmentLengthMi. A loop has at least two.
+func (b *builder) addEdge(edge edge) {
+	from, to := b.findJunction(edge.fromNodeID), b.findJunction(edge.toNodeID)
+	lengthMi := geo.LengthMi(edge.line)
+	// Each end of a part can move by toleranceMi when it is rounded.
 	partCount := int(math.Ceil(lengthMi / (MaxSegmentLengthMi - 2*toleranceMi)))
-	if line[0] == line[len(line)-1] {
+	if from == to {
 		partCount = max(partCount, 2)
 	}
-	if lengthMi == 0 {
-		// Distinct nodes at one position still connect their ways.
-		if from != to {
-			b.addSegments(way, from, to, []geo.Point{line[0], line[0]})
-		}
-		return
-	}
 	if partCount == 1 {
-		b.addSegments(way, from, to, line)
+		b.addSegments(edge, from, to, edge.line)
 		return
 	}
 	partMi := lengthMi / float64(partCount)
@@ -144,27 +89,27 @@ func (b *builder) addEdge(way clippedWay, nodeIDs []int64) {
 		if part < partCount-1 {
 			end = b.addJunction()
 		}
-		if points := sliceLine(line, float64(part)*partMi, float64(part+1)*partMi); len(points) > 1 {
-			b.addSegments(way, from, end, points)
+		if line := sliceLine(edge.line, float64(part)*partMi, float64(part+1)*partMi); len(line) > 1 {
+			b.addSegments(edge, from, end, line)
 			from = end
 		}
 	}
 }
 
-func (b *builder) addSegments(way clippedWay, from, to JunctionIndex, line []geo.Point) {
-	if way.attributes.isForward {
-		b.addSegment(way, from, to, line)
+func (b *builder) addSegments(edge edge, from, to JunctionIndex, line []geo.Point) {
+	if edge.attributes.isForward {
+		b.addSegment(edge, from, to, line)
 	}
-	if way.attributes.isBackward {
-		b.addSegment(way, to, from, reverseLine(line))
+	if edge.attributes.isBackward {
+		b.addSegment(edge, to, from, reverseLine(line))
 	}
-	if way.attributes.isForward && way.attributes.isBackward {
+	if edge.attributes.isForward && edge.attributes.isBackward {
 		forward, backward := &b.segments[len(b.segments)-2], &b.segments[len(b.segments)-1]
 		forward.Reverse, backward.Reverse = backward.Index, forward.Index
 	}
 }
 
-func (b *builder) addSegment(way clippedWay, from, to JunctionIndex, line []geo.Point) {
+func (b *builder) addSegment(edge edge, from, to JunctionIndex, line []geo.Point) {
 	index := SegmentIndex(len(b.segments))
 	b.segments = append(b.segments, Segment{
 		ID:           b.allocateID(line),
@@ -174,12 +119,12 @@ func (b *builder) addSegment(way clippedWay, from, to JunctionIndex, line []geo.
 		To:           to,
 		Geometry:     line,
 		LengthMi:     geo.LengthMi(line),
-		FreeFlowMph:  way.attributes.freeFlowMph,
-		Road:         way.attributes.road,
-		IsTunnel:     way.attributes.isTunnel,
-		IsRestricted: way.attributes.isRestricted,
+		FreeFlowMph:  edge.attributes.freeFlowMph,
+		Road:         edge.attributes.road,
+		IsTunnel:     edge.attributes.isTunnel,
+		IsRestricted: edge.attributes.isRestricted,
 	})
-	b.segmentsByWay[way.id] = append(b.segmentsByWay[way.id], index)
+	b.segmentsByWay[edge.wayID] = append(b.segmentsByWay[edge.wayID], index)
 }
 
 // allocateID hashes line, and takes the next free value after a collision.
@@ -200,6 +145,7 @@ func (b *builder) allocateID(line []geo.Point) string {
 }
 
 func (b *builder) findJunction(nodeID int64) JunctionIndex {
+	nodeID = b.merges.findRoot(nodeID)
 	junction, isFound := b.junctionByNode[nodeID]
 	if !isFound {
 		junction = b.addJunction()

@@ -39,7 +39,7 @@ func (b *builder) findApproaches(network *Network, restriction Restriction) [][]
 	for _, wayID := range restriction.ViaWayIDs {
 		viaSegments = append(viaSegments, b.segmentsByWay[wayID]...)
 	}
-	viaJunction, hasViaJunction := b.junctionByNode[restriction.ViaNodeID]
+	viaJunction, hasViaJunction := b.junctionByNode[b.merges.findRoot(restriction.ViaNodeID)]
 
 	var approaches [][]SegmentIndex
 	for _, first := range b.segmentsByWay[restriction.FromWayID] {

@@ -1,9 +1,7 @@
 package roadgraph
 
 import (
-	"bytes"
 	"context"
-	"encoding/gob"
 	"fmt"
 	"log/slog"
 	"time"
@@ -14,21 +12,14 @@ import (
 // reloadInterval is how often a node checks for a newer import.
 const reloadInterval = 2 * time.Second
 
-// storedGraph is the gob-encoded value of road_networks.graph.
-type storedGraph struct {
-	Metadata     Metadata
-	Segments     []Segment
-	Restrictions [][]SegmentIndex
-}
-
 // SaveNetwork replaces the stored network in one transaction and returns its version.
 func SaveNetwork(ctx context.Context, db *gorm.DB, network *Network) (int64, error) {
-	var graph bytes.Buffer
-	if err := gob.NewEncoder(&graph).Encode(storedGraph{network.Metadata, network.segments, network.restrictions}); err != nil {
+	graph, err := encodeNetwork(network)
+	if err != nil {
 		return 0, fmt.Errorf("encode road network: %w", err)
 	}
 	var version int64
-	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The lock serializes imports and does not block readers.
 		if err := tx.Exec("LOCK TABLE road_networks IN EXCLUSIVE MODE").Error; err != nil {
 			return err
@@ -37,7 +28,7 @@ func SaveNetwork(ctx context.Context, db *gorm.DB, network *Network) (int64, err
 			return err
 		}
 		return tx.Raw("INSERT INTO road_networks (name, graph) VALUES (@name, @graph) RETURNING version",
-			map[string]any{"name": network.Name, "graph": graph.Bytes()}).Scan(&version).Error
+			map[string]any{"name": network.Name, "graph": graph}).Scan(&version).Error
 	})
 	if err != nil {
 		return 0, fmt.Errorf("save road network: %w", err)
@@ -60,12 +51,11 @@ func (s *Store) Reload(ctx context.Context, db *gorm.DB) error {
 	if row.Version == 0 {
 		return nil
 	}
-	var graph storedGraph
-	if err := gob.NewDecoder(bytes.NewReader(row.Graph)).Decode(&graph); err != nil {
-		return fmt.Errorf("decode road network version %d: %w", row.Version, err)
+	network, err := decodeNetwork(row.Graph, row.Version)
+	if err != nil {
+		return fmt.Errorf("decode road network version %d; run `covey import-roads` again: %w", row.Version, err)
 	}
-	graph.Metadata.Version = row.Version
-	s.Replace(ctx, newNetwork(graph.Metadata, graph.Segments, graph.Restrictions))
+	s.Replace(ctx, network)
 	return nil
 }
 

@@ -100,10 +100,7 @@ func (p legPlanner) findLeg(origins []*visit, destinations []roadgraph.Position)
 }
 
 func (p legPlanner) computePartialCost(segment *roadgraph.Segment, lengthMi float64) float32 {
-	if lengthMi <= 0 || segment.LengthMi == 0 {
-		return 0
-	}
-	return p.costs[segment.Index] * float32(lengthMi/segment.LengthMi)
+	return p.costs[segment.Index] * float32(max(0, lengthMi)/segment.LengthMi)
 }
 
 func computeSnapPenalty(position roadgraph.Position) float32 {
