@@ -3,6 +3,7 @@ package roadgraph
 import (
 	"bytes"
 	"encoding/gob"
+	"fmt"
 	"slices"
 	"strings"
 
@@ -77,6 +78,9 @@ func decodeNetwork(encoded []byte, version int64) (*Network, error) {
 		return nil, err
 	}
 	ids, texts := strings.Split(graph.SegmentIDs, ","), graph.Texts
+	if len(ids) != len(graph.Segments) {
+		return nil, fmt.Errorf("%d ids for %d segments", len(ids), len(graph.Segments))
+	}
 	segments := make([]Segment, len(graph.Segments))
 	for index, stored := range graph.Segments {
 		segment := &segments[index]

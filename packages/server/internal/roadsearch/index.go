@@ -38,16 +38,13 @@ func NewIndex(network *roadgraph.Network) *Index {
 		}
 		named := streetsByName[road.Name]
 		if named == nil {
-			named = &street{name: road.Name}
+			named = &street{name: road.Name, words: splitName(road.Name)}
 			streetsByName[road.Name] = named
 			index.streets = append(index.streets, named)
 		}
 		named.segments = append(named.segments, segment.Index)
 		named.isMajor = named.isMajor || road.Class != api.RoadClassResidential
 		named.isFreeway = named.isFreeway || road.Class == api.RoadClassFreeway
-	}
-	for _, street := range index.streets {
-		street.words = splitName(street.name, street.isFreeway)
 	}
 	return index
 }

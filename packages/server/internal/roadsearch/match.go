@@ -1,6 +1,7 @@
 package roadsearch
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -20,6 +21,8 @@ const (
 // fillerWords may be typed before or after a freeway's number.
 var fillerWords = []string{"the", "fwy", "hwy", "route", "state", "sr", "loop"}
 
+var routeNamePattern = regexp.MustCompile(`^(I-|US |SR |Loop )\d+$`)
+
 // nameWord is a word of a street's name.
 type nameWord struct {
 	word
@@ -28,12 +31,21 @@ type nameWord struct {
 	isOptional bool
 }
 
-func splitName(name string, isFreeway bool) []nameWord {
+// NewNameMatcher returns a function that reports whether query matches a road's name, by the rules of Search.
+func NewNameMatcher(query string) func(name string) bool {
+	words := splitWords(query)
+	return func(name string) bool {
+		_, isMatch := matchStreet(words, &street{words: splitName(name), isFreeway: routeNamePattern.MatchString(name)})
+		return isMatch
+	}
+}
+
+func splitName(name string) []nameWord {
 	words := splitWords(name)
 	nameWords := make([]nameWord, len(words))
 	for index, word := range words {
 		expanded := roadgraph.ExpandWord(word.text)
-		isOptional := expanded != word.text || index > 0 && word.text == "way" || isFreeway && index == 0 && len(words) > 1 && words[1].isNumber()
+		isOptional := expanded != word.text || index > 0 && word.text == "way" || index == 0 && routeNamePattern.MatchString(name)
 		nameWords[index] = nameWord{word: word, expanded: expanded, isOptional: isOptional}
 	}
 	return nameWords
@@ -41,6 +53,9 @@ func splitName(name string, isFreeway bool) []nameWord {
 
 // matchStreet returns the penalty of street for query, or false when it does not match.
 func matchStreet(query []word, street *street) (int, bool) {
+	if len(street.words) == 0 {
+		return 0, false
+	}
 	var matchedBits uint64
 	penalty, hasNameMatch := 0, false
 	for position, typed := range query {

@@ -66,9 +66,6 @@ func (x *Index) Search(query string, near *geo.Point) []api.SearchResult {
 func (x *Index) matchStreets(query []word) []streetMatch {
 	var matches []streetMatch
 	for _, street := range x.streets {
-		if len(street.words) == 0 {
-			continue
-		}
 		if penalty, isMatch := matchStreet(query, street); isMatch {
 			matches = append(matches, streetMatch{street, penalty})
 		}

@@ -86,6 +86,13 @@ func TestPointIsLabeledByItsStreets(t *testing.T) {
 	assert.ErrorIs(t, err, roadgraph.ErrOutsideCoverage)
 }
 
+func TestNameMatcherAppliesTheSearchRulesToOneName(t *testing.T) {
+	assert.True(t, roadsearch.NewNameMatcher("E. Baseline Road")("Baseline Rd"))
+	assert.True(t, roadsearch.NewNameMatcher("i10")("I-10"))
+	assert.False(t, roadsearch.NewNameMatcher("7th St")("N 7th Ave"))
+	assert.False(t, roadsearch.NewNameMatcher("e ray")(""))
+}
+
 func FuzzSearch(f *testing.F) {
 	index := newIndex(f)
 	for _, query := range []string{"Ray Rd & Dobson", "\xff&\x00", "١٢ and ½", "n n n n n", "1st,,@/"} {
