@@ -81,5 +81,6 @@ func (s *devServer) seedData(ctx context.Context) error {
 	if !s.options.SimulationEnabled {
 		return nil
 	}
+	s.RunInBackground(s.followFeeds)
 	return errors.Join(s.startSimulation(ctx), s.seedAds(ctx))
 }

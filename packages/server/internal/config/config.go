@@ -39,7 +39,7 @@ type Config struct {
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	JobsEnabled    bool       `env:"JOBS_ENABLED" envDefault:"true"`
 
-	TokenSecret            string `env:"TOKEN_SECRET,required"`
+	TokenSecret            string `env:"TOKEN_SECRET,required,notEmpty"`
 	BcryptCost             int    `env:"BCRYPT_COST" envDefault:"10"`
 	AuthRateLimitPerMinute int    `env:"AUTH_RATE_LIMIT_PER_MINUTE" envDefault:"30"`
 

@@ -35,7 +35,6 @@ type Handlers struct {
 	AccountHandlers
 	RoadHandlers
 	IncidentHandlers
-	FeedHandlers
 	TrafficHandlers
 	CommunityHandlers
 	RouteHandlers

@@ -2,11 +2,13 @@
 package smtpsink
 
 import (
+	"errors"
 	"io"
 	"net"
 	"slices"
 	"strings"
 	"sync"
+	"sync/atomic"
 
 	"github.com/emersion/go-smtp"
 	gomail "github.com/wneessen/go-mail"
@@ -18,9 +20,10 @@ import (
 type Sink struct {
 	Port int
 
-	listener net.Listener
-	mutex    sync.Mutex
-	messages []mail.Message
+	listener   net.Listener
+	mutex      sync.Mutex
+	messages   []mail.Message
+	isRefusing atomic.Bool
 }
 
 // Start returns a listening sink.
@@ -39,6 +42,9 @@ func Start() (*Sink, error) {
 
 // Close stops accepting connections.
 func (s *Sink) Close() { _ = s.listener.Close() }
+
+// RefuseMessages makes every later delivery fail.
+func (s *Sink) RefuseMessages() { s.isRefusing.Store(true) }
 
 // FindLastMessage returns the newest message to recipient, or to anyone when recipient is empty.
 func (s *Sink) FindLastMessage(recipient string) (mail.Message, bool) {
@@ -72,6 +78,9 @@ func (s *session) Reset()                               {}
 func (s *session) Logout() error                        { return nil }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if s.sink.isRefusing.Load() {
+		return errors.New("the sink refuses messages")
+	}
 	s.recipient = recipient
 	return nil
 }

@@ -1,4 +1,0 @@
-package httpapi
-
-// FeedHandlers serves the feed operations.
-type FeedHandlers struct{}
