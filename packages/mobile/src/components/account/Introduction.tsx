@@ -1,0 +1,25 @@
+// The large heading and the sentence that open a sign-up or onboarding page.
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Text } from '../Text';
+
+interface IntroductionProps {
+  title: string;
+  message: string;
+}
+
+export function Introduction({ title, message }: IntroductionProps) {
+  return (
+    <View style={styles.introduction}>
+      <Text role="heading" variant="largeTitle">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 6, marginBottom: spacing.sm },
+});

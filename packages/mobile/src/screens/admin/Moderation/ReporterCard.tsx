@@ -1,0 +1,55 @@
+// A user's record, with the button that suspends or reinstates them.
+import Ban from 'lucide-react-native/icons/ban';
+import User from 'lucide-react-native/icons/user';
+import { StyleSheet } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  Row,
+  StatBox,
+} from '../../../components';
+import { formatNumber } from '../../../helpers/format';
+import { formatInPhoenix } from '../../../helpers/time';
+import type { Schemas } from '../../../services/schemas';
+import { spacing } from '../../../theme';
+import { formatUserName } from './labels';
+import { useSuspensionToggle } from './useModerationActions';
+
+interface ReporterCardProps {
+  reporter: Schemas['Reporter'];
+}
+
+export function ReporterCard({ reporter }: ReporterCardProps) {
+  const buttonProps = useSuspensionToggle(reporter);
+  const { id, displayName, suspended } = reporter;
+  return (
+    <Card testID={`reporter-${id}`} style={styles.card}>
+      <ListRow
+        icon={User}
+        title={formatUserName(id, displayName)}
+        subtitle={`Joined ${formatInPhoenix(reporter.createdAt, 'MMM d, yyyy')}`}
+        trailing={suspended && <Badge label="Suspended" tone="danger" />}
+      />
+      <Row>
+        <StatBox value={formatNumber(reporter.trust)} label="Trust" />
+        <StatBox value={formatNumber(reporter.reportCount)} label="Reports" />
+        <StatBox value={formatNumber(reporter.removedCount)} label="Removed" />
+      </Row>
+      {(suspended || reporter.role !== 'moderator') && (
+        <Button
+          icon={suspended ? undefined : Ban}
+          variant={suspended ? 'tinted' : 'danger'}
+          size="compact"
+          {...buttonProps}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+});
