@@ -27,7 +27,7 @@ const (
 var minZoomByClass = map[api.RoadClass]maptile.Zoom{
 	api.RoadClassRamp:        10,
 	api.RoadClassCollector:   9,
-	api.RoadClassResidential: 11,
+	api.RoadClassResidential: 12,
 }
 
 // Renderer renders tiles of a store's current network. It is safe for concurrent use.

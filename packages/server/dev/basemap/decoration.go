@@ -16,7 +16,10 @@ const (
 	// freewayClearanceMi keeps decorative streets away from freeways and their ramps.
 	freewayClearanceMi = 0.07
 	// branchShare is the share of blocks at which a decorative street starts.
-	branchShare = 0.3
+	branchShare = 0.25
+
+	maxLoopDepthBlocks = 6
+	maxLoopWidthBlocks = 4
 )
 
 // createDecorativeStreets returns unnamed side streets for a network that has no residential
@@ -35,11 +38,10 @@ func createDecorativeStreets(network *roadgraph.Network) []roadLine {
 		if segment.Road.IsFreewayOrRamp() {
 			continue
 		}
-		start := segment.Geometry[0]
-		headingDeg := geo.HeadingDeg(start, segment.Geometry[len(segment.Geometry)-1])
 		for offsetMi := blockMi; offsetMi < segment.LengthMi-blockMi/2; offsetMi += blockMi {
 			if random.Float64() < branchShare {
-				points := traceSideStreet(network, random, movePoint(start, headingDeg, offsetMi), headingDeg+90)
+				start, headingDeg := geo.Locate(segment.Geometry, offsetMi)
+				points := traceSideStreet(network, random, start, math.Round(headingDeg/90)*90+90)
 				lines = append(lines, newRoadLine(roadgraph.Road{Class: api.RoadClassResidential}, points))
 			}
 		}
@@ -47,13 +49,14 @@ func createDecorativeStreets(network *roadgraph.Network) []roadLine {
 	return lines
 }
 
-// traceSideStreet returns three legs of one to three blocks with right-angle turns, cut short at a freeway.
+// traceSideStreet returns a loop that leaves the road and comes back to it, cut short at a freeway.
 func traceSideStreet(network *roadgraph.Network, random *rand.Rand, start geo.Point, headingDeg float64) []geo.Point {
 	points := []geo.Point{start}
 	turnDeg := float64(180*random.IntN(2) - 90)
-	for _, legHeadingDeg := range []float64{headingDeg, headingDeg + turnDeg, headingDeg} {
-		for range 1 + random.IntN(3) {
-			next := movePoint(points[len(points)-1], legHeadingDeg, blockMi)
+	depthBlocks, widthBlocks := 1+random.IntN(maxLoopDepthBlocks), 1+random.IntN(maxLoopWidthBlocks)
+	for legIndex, blockCount := range []int{depthBlocks, widthBlocks, depthBlocks} {
+		for range blockCount {
+			next := movePoint(points[len(points)-1], headingDeg+float64(legIndex)*turnDeg, blockMi)
 			if slices.ContainsFunc(network.FindNearby(next, freewayClearanceMi), func(position roadgraph.Position) bool {
 				return position.Segment.Road.IsFreewayOrRamp()
 			}) {
