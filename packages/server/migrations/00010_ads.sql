@@ -16,7 +16,7 @@ CREATE TABLE ads (
     segment_ids     text[] NOT NULL,
     targets         jsonb NOT NULL,
     target_labels   text[] NOT NULL,
-    network_version text NOT NULL,
+    network_version bigint NOT NULL,
     starts_at       timestamptz NOT NULL,
     ends_at         timestamptz NOT NULL CHECK (ends_at > starts_at),
     -- Bit 0 is Sunday.
@@ -59,6 +59,7 @@ CREATE TABLE ad_deliveries (
 );
 CREATE INDEX ad_deliveries_user_id ON ad_deliveries (user_id);
 CREATE INDEX ad_deliveries_ad_id ON ad_deliveries (ad_id, day);
+CREATE INDEX ad_deliveries_expires_at ON ad_deliveries (expires_at);
 
 CREATE TABLE ad_impressions (
     id         uuid PRIMARY KEY,

@@ -1,0 +1,135 @@
+package ad
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/lib/pq"
+
+	"covey.app/server/internal/api"
+	"covey.app/server/internal/apperror"
+	"covey.app/server/internal/geo"
+	"covey.app/server/internal/roadgraph"
+	"covey.app/server/internal/roadsearch"
+)
+
+const (
+	fieldSegmentIDs    = "segmentIds"
+	messageUnknownRoad = "One of these roads is no longer on the map. Remove it and pick it again."
+)
+
+var errNoRoadInCircle = apperror.Unprocessable("no_road_nearby", "There’s no main road in that circle. Make it larger or move it.")
+
+// FindTargetAround returns the main roads in circle, in both directions.
+func (s *Service) FindTargetAround(circle api.AdCircle) (api.AdTarget, error) {
+	network := s.networks.Current()
+	segments := findSegmentsInCircle(network, circle)
+	if len(segments) == 0 {
+		return api.AdTarget{}, errNoRoadInCircle.WithField("center")
+	}
+	centerLabel, err := roadsearch.LabelPoint(network, geo.Point(circle.Center))
+	if err != nil {
+		return api.AdTarget{}, err
+	}
+	return api.AdTarget{
+		Label:      fmt.Sprintf("%g mi around %s", circle.RadiusMi, centerLabel),
+		SegmentIds: segments.listIDs(), Circle: &circle, Geometries: []string{},
+	}, nil
+}
+
+func findSegmentsInCircle(network *roadgraph.Network, circle api.AdCircle) roadLine {
+	var segments roadLine
+	for _, position := range network.FindNearby(geo.Point(circle.Center), circle.RadiusMi) {
+		if isMainRoad(position.Segment) {
+			segments = append(segments, position.Segment)
+		}
+	}
+	return segments
+}
+
+// DescribeSegments returns one target per road and direction of segmentIDs.
+func (s *Service) DescribeSegments(segmentIDs []string) ([]api.AdTarget, error) {
+	network := s.networks.Current()
+	segments, isComplete := findSegments(network, segmentIDs)
+	if !isComplete {
+		return nil, apperror.InvalidField(fieldSegmentIDs, messageUnknownRoad)
+	}
+	return buildRoadTargets(network, segments), nil
+}
+
+// MeasureAudience counts the users with a saved route on segmentIDs. Residential
+// streets are left out, since a route's residential streets reveal a home.
+func (s *Service) MeasureAudience(ctx context.Context, segmentIDs []string) (api.AdAudience, error) {
+	segments, _ := findSegments(s.networks.Current(), segmentIDs)
+	lengthMi := segments.getLengthMi()
+	segments = slices.DeleteFunc(segments, func(segment *roadgraph.Segment) bool {
+		return segment.Road.Class == api.RoadClassResidential
+	})
+	var driverCount int
+	err := s.db.WithContext(ctx).Raw(`SELECT count(DISTINCT user_id) FROM routes WHERE segment_ids && ?`,
+		pq.StringArray(segments.listIDs())).Scan(&driverCount).Error
+	if err != nil {
+		return api.AdAudience{}, fmt.Errorf("count audience of %d segments: %w", len(segments), err)
+	}
+	return api.AdAudience{LengthMi: lengthMi, DriverCount: suppressSmallCount(driverCount)}, nil
+}
+
+// findSegments returns each known segment once. isComplete is false when an id is unknown.
+func findSegments(network *roadgraph.Network, segmentIDs []string) (segments roadLine, isComplete bool) {
+	uniqueIDs := removeDuplicates(segmentIDs)
+	for _, id := range uniqueIDs {
+		if segment, isFound := network.FindSegment(id); isFound {
+			segments = append(segments, segment)
+		}
+	}
+	return segments, len(segments) == len(uniqueIDs)
+}
+
+func buildRoadTargets(network *roadgraph.Network, segments roadLine) []api.AdTarget {
+	targets := []api.AdTarget{}
+	for _, group := range groupSegments(segments, formatRoadLabel) {
+		targets = append(targets, buildTarget(network, formatRoadLabel(group[0].Road), group))
+	}
+	return targets
+}
+
+func buildTarget(network *roadgraph.Network, label string, segments roadLine) api.AdTarget {
+	target := api.AdTarget{Label: label, SegmentIds: segments.listIDs(), Geometries: []string{}}
+	for _, line := range joinIntoLines(network, segments) {
+		target.Geometries = append(target.Geometries, line.encodeGeometry())
+	}
+	return target
+}
+
+// resolveTargets returns the targets of input, or false when a segment id is unknown.
+// A target that is unchanged keeps its stored geometry, which a rematch may not have covered.
+func resolveTargets(network *roadgraph.Network, input api.AdInput, storedTargets []api.AdTarget) ([]api.AdTarget, bool) {
+	var targets []api.AdTarget
+	isCovered := map[string]bool{}
+	for _, targetInput := range getValue(input.Targets, nil) {
+		segments, isComplete := findSegments(network, targetInput.SegmentIds)
+		storedIndex := slices.IndexFunc(storedTargets, func(stored api.AdTarget) bool {
+			return stored.Label == targetInput.Label && slices.Equal(stored.SegmentIds, targetInput.SegmentIds)
+		})
+		switch {
+		case !isComplete:
+			return nil, false
+		case storedIndex >= 0:
+			targets = append(targets, storedTargets[storedIndex])
+		case targetInput.Circle != nil:
+			targets = append(targets, api.AdTarget{
+				Label: targetInput.Label, SegmentIds: segments.listIDs(), Circle: targetInput.Circle, Geometries: []string{},
+			})
+		default:
+			targets = append(targets, buildTarget(network, targetInput.Label, segments))
+		}
+		for _, id := range targetInput.SegmentIds {
+			isCovered[id] = true
+		}
+	}
+
+	segments, isComplete := findSegments(network, getValue(input.SegmentIds, nil))
+	segments = slices.DeleteFunc(segments, func(segment *roadgraph.Segment) bool { return isCovered[segment.ID] })
+	return append(targets, buildRoadTargets(network, segments)...), isComplete
+}
