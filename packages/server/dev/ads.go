@@ -8,10 +8,17 @@ import (
 	"slices"
 	"time"
 
+	"github.com/gofiber/fiber/v3"
+
 	"covey.app/server/internal/ad"
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/phoenixtime"
 )
+
+// registerAdRoutes lets a screenshot run, which has the simulation off, ask for the sample ads.
+func (s *devServer) registerAdRoutes() {
+	s.Router.Post("/dev/sample-ads", func(c fiber.Ctx) error { return s.seedAds(c.Context()) })
+}
 
 // seedAds creates the sample ads and their past results in a database that has no ads.
 func (s *devServer) seedAds(ctx context.Context) error {

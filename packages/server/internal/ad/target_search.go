@@ -8,6 +8,7 @@ import (
 
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/roadgraph"
+	"covey.app/server/internal/roadsearch"
 )
 
 const (
@@ -55,7 +56,7 @@ func getContinuousRoadKey(road roadgraph.Road) string {
 }
 
 func findSegmentsByName(network *roadgraph.Network, name string) []*roadgraph.Segment {
-	matchesName := func(other string) bool { return strings.Contains(strings.ToLower(other), name) }
+	matchesName := roadsearch.NewNameMatcher(name)
 	var result []*roadgraph.Segment
 	isMatchByName := map[string]bool{}
 	segments := network.Segments()
