@@ -2,6 +2,7 @@
 import { AppProviders } from './src/context/AppProviders';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { PlatformServices } from './src/platform';
+import { MagicLinkOverlay } from './src/screens/auth/MagicLinkOverlay';
 
 interface AppProps {
   platform: PlatformServices;
@@ -11,6 +12,7 @@ export function App({ platform }: AppProps) {
   return (
     <AppProviders platform={platform}>
       <RootNavigator />
+      <MagicLinkOverlay />
     </AppProviders>
   );
 }

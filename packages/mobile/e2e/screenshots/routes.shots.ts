@@ -28,14 +28,9 @@ async function createRushHour(backend: Backend, user: TestUser) {
     'Back roads',
     '#0E8FA3'
   );
-  await backend.setTraffic([...second.segmentIds, ...third.segmentIds], 0.9);
-  await backend.setRushHourTraffic(commute);
-  await (await backend.createUser()).reportIncident(commute, 12);
-  await (
-    await backend.createUser()
-  ).reportIncident(commute, 16, { type: 'roadwork' });
-  for (const [index, minutes] of [29, 31, 27].entries()) {
-    const startedAtMs = (await backend.getNowMs()) - (3 - index) * DAY_MS;
+  for (const minutes of [29, 31, 27]) {
+    const startedAtMs = await backend.getNowMs();
+    await backend.advanceClock(DAY_MS);
     await user.call('PUT', `/trips/${randomUUID()}`, {
       routeId: commute.id,
       startedAt: new Date(startedAtMs),
@@ -44,7 +39,12 @@ async function createRushHour(backend: Backend, user: TestUser) {
       coveredShare: 1,
     });
   }
-  return commute;
+  await backend.setTraffic([...second.segmentIds, ...third.segmentIds], 0.9);
+  await backend.setRushHourTraffic(commute);
+  await (await backend.createUser()).reportIncident(commute, 12);
+  await (
+    await backend.createUser()
+  ).reportIncident(commute, 16, { type: 'roadwork' });
 }
 
 test('rush hour', async ({ page, phone, backend, user }) => {
@@ -55,7 +55,10 @@ test('rush hour', async ({ page, phone, backend, user }) => {
   await getRouteCard(page, 'Commute').click();
   await expect(page.getByText('Usually')).toBeAttached();
   await phone.takeScreenshots('route-detail');
-  await page.getByText('Left at').last().scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'Commute' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 0, { steps: 10 });
+  await page.mouse.up();
   await phone.takeScreenshots('route-detail-trips');
   await getButton(page, 'Alternates').click();
   await phone.takeScreenshots('alternates');

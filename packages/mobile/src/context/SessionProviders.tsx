@@ -3,6 +3,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentType, PropsWithChildren } from 'react';
 
+import { NewPasswordPrompt } from '../screens/auth/NewPasswordPrompt';
 import type { UserSession } from '../services/SessionManager';
 import { SessionContext } from './AuthContext';
 import { DriveProvider } from './DriveContext';
@@ -18,6 +19,7 @@ const providers: ComponentType<PropsWithChildren>[] = [
   RecordingProvider,
   DriveProvider,
   BottomSheetModalProvider,
+  NewPasswordPrompt,
 ];
 
 interface SessionProvidersProps extends PropsWithChildren {

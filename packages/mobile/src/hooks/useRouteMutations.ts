@@ -42,7 +42,6 @@ export function useSaveRoute(routeId: string | undefined) {
             : other
         )
       );
-      // The old path's segments are static, so this leaves them alone.
       void queryClient.invalidateQueries({
         predicate: query => query.queryKey.includes(route.id),
       });

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import {
   focusManager,
   onlineManager,
+  type Query,
   QueryClient,
 } from '@tanstack/react-query';
 import {
@@ -11,7 +12,12 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../helpers/time';
-import type { KeyValueStore, PlatformServices, Unsubscribe } from '../platform';
+import type {
+  Clock,
+  KeyValueStore,
+  PlatformServices,
+  Unsubscribe,
+} from '../platform';
 
 /** Change it when the shape of cached data changes; older caches are discarded. */
 export const CACHE_FORMAT_VERSION = '1';
@@ -43,6 +49,17 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/**
+ * Unlike the library's default, this keeps data whose last refetch failed. It
+ * drops old data itself, because `gcTime` starts again with every launch.
+ */
+function shouldSaveQuery(query: Query): boolean {
+  const { data, dataUpdatedAt } = query.state;
+  const isInUse =
+    query.isActive() || Date.now() - dataUpdatedAt < CACHE_LIFETIME_MS;
+  return data !== undefined && isInUse && !query.meta?.isTransient;
+}
+
 /** Loads the saved cache, then saves every change until unsubscribed. */
 export async function persistQueryCache(
   queryClient: QueryClient,
@@ -57,12 +74,13 @@ export async function persistQueryCache(
   }).catch(() => undefined);
   return persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: {
-      // The default would drop the data of a query whose last refetch failed.
-      shouldDehydrateQuery: query =>
-        query.state.data !== undefined && !query.meta?.isTransient,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
   });
+}
+
+/** Converts a time of the system clock, which TanStack Query uses, to `clock`. */
+export function toClockTime(systemTimeMs: number, clock: Clock): number {
+  return systemTimeMs + clock.now() - Date.now();
 }
 
 /** Tells TanStack Query when the phone is online and the app is in front. */

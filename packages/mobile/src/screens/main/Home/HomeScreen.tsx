@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components';
+import { SuspendedNotice } from '../../../components/account/SuspendedNotice';
 import { AdBanner } from '../../../components/ads/AdBanner';
 import { RouteCard } from '../../../components/routes/RouteCard';
 import { useSession } from '../../../context/AuthContext';
@@ -54,6 +55,7 @@ export function HomeScreen() {
   const header = (
     <View style={styles.stack}>
       <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
+      <SuspendedNotice />
       <ActiveDriveCard />
       <RecordingCard />
       {routes.length > 0 && <LocationDeniedNotice purpose="start a drive" />}

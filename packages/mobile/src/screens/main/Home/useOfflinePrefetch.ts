@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useSession } from '../../../context/AuthContext';
 import { useLiveData } from '../../../context/RealtimeContext';
-import { MINUTE_MS } from '../../../helpers/time';
+import { DAY_MS, MINUTE_MS } from '../../../helpers/time';
 import { getRouteIncidentsQuery } from '../../../services/liveIncidents';
 import { getLiveQueryOptions } from '../../../services/realtime/LiveQueryWatcher';
 import { getRouteSegmentsQuery } from '../../../services/routes';
@@ -12,6 +12,8 @@ import { getRouteSpeedsQuery } from '../../../services/traffic';
 
 /** Live data of a route that is not on screen is fetched at most this often. */
 const PREFETCH_STALE_TIME_MS = 5 * MINUTE_MS;
+/** Segments do not change; a refetch keeps them from aging out of the saved cache. */
+const SEGMENTS_RENEWAL_MS = DAY_MS;
 
 /** Runs whenever `updatedAtMs`, the time of the last fetch of `routes`, changes. */
 export function useOfflinePrefetch(
@@ -24,7 +26,10 @@ export function useOfflinePrefetch(
   const prefetchRoutes = useEffectEvent(() => {
     const staleTime = PREFETCH_STALE_TIME_MS;
     for (const route of routes ?? []) {
-      void queryClient.prefetchQuery(getRouteSegmentsQuery(api, route));
+      void queryClient.prefetchQuery({
+        ...getRouteSegmentsQuery(api, route),
+        staleTime: SEGMENTS_RENEWAL_MS,
+      });
       void queryClient.prefetchQuery({
         ...getLiveQueryOptions(getRouteSpeedsQuery(api, route), realtime),
         staleTime,

@@ -84,13 +84,20 @@ export function RecordControls({
           onPress={() => void discardRecording()}
         />
       )}
-      <Button
-        {...startProps}
-        label={recording ? 'Keep recording' : 'Record again'}
-        variant={saveButton ? 'secondary' : 'primary'}
-        isIconOnly={!!saveButton && !!recording}
-        style={!saveButton && styles.expanding}
-      />
+      {saveButton ? (
+        <Button
+          {...startProps}
+          icon={undefined}
+          label={recording ? 'Resume' : 'Record again'}
+          variant="secondary"
+        />
+      ) : (
+        <Button
+          {...startProps}
+          label="Keep recording"
+          style={styles.expanding}
+        />
+      )}
       {saveButton}
     </Row>
   );

@@ -21,6 +21,7 @@ import { RouteRoads } from '../../../components/routes/RouteRoads';
 import { useRoutes } from '../../../hooks/useRoutes';
 import type { ScreenProps } from '../../../navigation/types';
 import { MAX_ROUTE_COUNT } from '../../../services/routes';
+import { spacing } from '../../../theme';
 import { EditorMap } from './EditorMap';
 import { RecordControls } from './RecordControls';
 import { RecordPanel } from './RecordPanel';
@@ -33,12 +34,14 @@ const MODE_OPTIONS = [
   { value: 'recorded', label: 'Record', icon: CircleDot },
 ] as const;
 
-/** The sheet's height in points at each step, footer included. */
-const SHEET_HEIGHTS = {
-  recording: 280,
-  choosing: 400,
-  namingRecording: 390,
-  namingPlan: 570,
+/** The heights in points of the sheet's parts. `frame` is its title and footer. */
+const HEIGHTS = {
+  frame: 176,
+  modeControl: 56,
+  fields: 146,
+  waypoint: 48,
+  panel: 150,
+  progress: 104,
 };
 
 export function RouteEditorScreen({
@@ -49,17 +52,21 @@ export function RouteEditorScreen({
   const { mode, form, plan, recording, path, isEditing } = editor;
   const color = useWatch({ control: form.control, name: 'color' });
   const isPlanning = mode === 'planned';
+  const canChangeMode = !recording?.isRunning && (isEditing || !path);
   const newRouteTitle =
     editor.alternates.length > 0 ? 'New alternate' : 'New route';
 
   function getSheetHeight() {
-    if (path)
-      return isPlanning
-        ? SHEET_HEIGHTS.namingPlan
-        : SHEET_HEIGHTS.namingRecording;
-    return recording?.isRunning
-      ? SHEET_HEIGHTS.recording
-      : SHEET_HEIGHTS.choosing;
+    const panelHeight = recording?.isRunning ? HEIGHTS.progress : HEIGHTS.panel;
+    return (
+      HEIGHTS.frame +
+      (canChangeMode ? HEIGHTS.modeControl : 0) +
+      (path ? HEIGHTS.fields : 0) +
+      (isPlanning
+        ? HEIGHTS.waypoint * (plan.slots.length + 1) + spacing.md
+        : 0) +
+      (!isPlanning && !path ? panelHeight : 0)
+    );
   }
 
   function renderControls() {
@@ -137,7 +144,7 @@ export function RouteEditorScreen({
           message="That’s the most Covey keeps. Delete one to make room for this one."
         />
       )}
-      {!recording?.isRunning && (
+      {canChangeMode && (
         <SegmentedControl
           label="How to create the route"
           options={MODE_OPTIONS}
@@ -145,6 +152,7 @@ export function RouteEditorScreen({
           onChange={editor.setMode}
         />
       )}
+      {path && <RouteFields form={form} path={path} onSubmit={editor.submit} />}
       {isPlanning && <WaypointList plan={plan} />}
       {isPlanning && !plan.isComplete && (
         <Text variant="caption" color="textSecondary" align="center">
@@ -154,7 +162,6 @@ export function RouteEditorScreen({
       {!isPlanning && !path && (
         <RecordPanel recording={recording} review={editor.review} />
       )}
-      {path && <RouteFields form={form} path={path} onSubmit={editor.submit} />}
     </MapSheetLayout>
   );
 }

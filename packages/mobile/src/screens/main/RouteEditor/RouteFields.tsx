@@ -34,7 +34,7 @@ export function RouteFields({
         control={control}
         name="name"
         label="Route name"
-        placeholder="Commute"
+        placeholder="Commute, school run…"
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={onSubmit}
