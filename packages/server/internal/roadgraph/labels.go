@@ -24,7 +24,7 @@ func (n *Network) labelRoads() {
 	})
 	for index := range n.segments {
 		segment := &n.segments[index]
-		segment.Road.Direction = findDirection(segment)
+		segment.Road.Direction = n.findDirection(segment)
 		if hasRef(segment) || segment.Road.Name == "" {
 			segment.Road.Name = segment.Road.Ref
 		}

@@ -18,6 +18,7 @@ func TestStreetNamesAreShortened(t *testing.T) {
 		"East South Mountain Avenue": "South Mountain Ave",
 		"West Drive":                 "West Dr",
 		"  West  Parkway Drive ":     "Parkway Dr",
+		"Sky Harbor Circle North":    "Sky Harbor Cir North",
 		"Broadway":                   "Broadway",
 		"":                           "",
 	} {
@@ -75,6 +76,15 @@ func TestFreewayHasItsSignedDirection(t *testing.T) {
 
 			assert.Equal(t, test.expected, builder.Build(t).Segment(0).Road.Direction)
 		})
+	}
+}
+
+func TestFlyoverKeepsTheDirectionOfItsFreeway(t *testing.T) {
+	builder := roadgraphtest.NewSourceBuilder()
+	builder.AddWay(tags{"highway": "motorway", "ref": "AZ 51"}, at(0, 0), at(0, 2), at(-0.2, 2.1), at(-0.8, 2))
+
+	for _, segment := range builder.Build(t).Segments() {
+		assert.Equal(t, api.DirectionNorth, segment.Road.Direction)
 	}
 }
 

@@ -49,8 +49,12 @@ func ShortenStreetName(name string) string {
 			words = words[1:]
 		}
 	}
-	if last := len(words) - 1; last > 0 && !isCompassWord(words[last]) {
-		words[last] = AbbreviateWord(words[last])
+	typeIndex := len(words) - 1
+	if typeIndex > 0 && isCompassWord(words[typeIndex]) {
+		typeIndex--
+	}
+	if typeIndex > 0 {
+		words[typeIndex] = AbbreviateWord(words[typeIndex])
 	}
 	return strings.Join(words, " ")
 }

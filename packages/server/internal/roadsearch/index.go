@@ -13,11 +13,11 @@ import (
 
 // street is every segment with one name.
 type street struct {
-	name      string
-	words     []nameWord
-	segments  []roadgraph.SegmentIndex
-	isMajor   bool
-	isFreeway bool
+	name         string
+	words        []nameWord
+	segments     []roadgraph.SegmentIndex
+	classPenalty int // of its largest road class
+	isFreeway    bool
 }
 
 // Index is the searchable names of one network. It is immutable.
@@ -38,12 +38,12 @@ func NewIndex(network *roadgraph.Network) *Index {
 		}
 		named := streetsByName[road.Name]
 		if named == nil {
-			named = &street{name: road.Name, words: splitName(road.Name)}
+			named = &street{name: road.Name, words: splitName(road.Name), classPenalty: classPenalties[road.Class]}
 			streetsByName[road.Name] = named
 			index.streets = append(index.streets, named)
 		}
 		named.segments = append(named.segments, segment.Index)
-		named.isMajor = named.isMajor || road.Class != api.RoadClassResidential
+		named.classPenalty = min(named.classPenalty, classPenalties[road.Class])
 		named.isFreeway = named.isFreeway || road.Class == api.RoadClassFreeway
 	}
 	return index

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"covey.app/server/internal/api"
 	"covey.app/server/internal/roadgraph"
 )
 
@@ -13,10 +14,12 @@ const (
 	prefixPenalty      = 2 // a query word is only the start of a word
 	untypedWordPenalty = 3 // the name has a word that the query lacks
 	ignoredWordPenalty = 1 // the query has a house number, direction or filler that the name lacks
-	minorStreetPenalty = 2
 
 	minHouseNumberLength = 3
 )
+
+// classPenalties rank smaller roads lower.
+var classPenalties = map[api.RoadClass]int{api.RoadClassCollector: 1, api.RoadClassResidential: 2}
 
 // fillerWords may be typed before or after a freeway's number.
 var fillerWords = []string{"the", "fwy", "hwy", "route", "state", "sr", "loop"}
@@ -78,10 +81,7 @@ func matchStreet(query []word, street *street) (int, bool) {
 			penalty += untypedWordPenalty
 		}
 	}
-	if !street.isMajor {
-		penalty += minorStreetPenalty
-	}
-	return penalty, hasNameMatch
+	return penalty + street.classPenalty, hasNameMatch
 }
 
 // findWord returns the index of an unmatched word that typed equals or starts, or -1.
