@@ -5,6 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import { NewPasswordPrompt } from '../screens/auth/NewPasswordPrompt';
 import type { UserSession } from '../services/SessionManager';
+import { AudioAdProvider } from './AudioAdProvider';
 import { SessionContext } from './AuthContext';
 import { DriveProvider } from './DriveContext';
 import { RealtimeProvider } from './RealtimeContext';
@@ -18,6 +19,7 @@ const providers: ComponentType<PropsWithChildren>[] = [
   RealtimeProvider,
   RecordingProvider,
   DriveProvider,
+  AudioAdProvider,
   BottomSheetModalProvider,
   NewPasswordPrompt,
 ];

@@ -1,12 +1,10 @@
 // The answer that Home leads with: which way to go right now.
-import { useQuery } from '@tanstack/react-query';
 import Radio from 'lucide-react-native/icons/radio';
 import Split from 'lucide-react-native/icons/split';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Row, Text } from '../../../components';
 import { StartDriveButton } from '../../../components/routes/StartDriveButton';
-import { useApi } from '../../../context/AuthContext';
 import { usePlatform } from '../../../context/PlatformContext';
 import { joinDetails } from '../../../helpers/format';
 import {
@@ -17,14 +15,10 @@ import {
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useRouteIncidents } from '../../../hooks/useLiveData';
 import { useNow } from '../../../hooks/useNow';
+import { useHomeAndWork } from '../../../hooks/usePlaces';
 import { useReminders } from '../../../hooks/useReminders';
 import { useRouteGroups } from '../../../hooks/useRouteMutations';
 import { useStackNavigation } from '../../../navigation/stack';
-import {
-  findPlace,
-  getPlacesQuery,
-  HOME_LABEL,
-} from '../../../services/places';
 import type { Schemas } from '../../../services/schemas';
 import { radius, spacing, useTheme } from '../../../theme';
 
@@ -35,7 +29,7 @@ interface BestRouteCardProps {
 export function BestRouteCard({ routes }: BestRouteCardProps) {
   const nowMs = useNow();
   const reminders = useReminders().data ?? [];
-  const home = findPlace(useQuery(getPlacesQuery(useApi())).data, HOME_LABEL);
+  const { home } = useHomeAndWork();
   const recommendation = recommendRoute(routes, { reminders, home, nowMs });
   return recommendation ? (
     <RecommendationCard recommendation={recommendation} />

@@ -1,25 +1,18 @@
 // Home before the first route.
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Button, EmptyState } from '../../../components';
-import { useApi } from '../../../context/AuthContext';
+import { useHomeAndWork } from '../../../hooks/usePlaces';
 import { useStackNavigation } from '../../../navigation/stack';
-import {
-  findPlace,
-  getPlacesQuery,
-  HOME_LABEL,
-  WORK_LABEL,
-} from '../../../services/places';
 import { spacing, useTheme } from '../../../theme';
 
 export function NoRoutes() {
   const navigation = useStackNavigation();
-  const places = useQuery(getPlacesQuery(useApi())).data;
-  const waypoints = [HOME_LABEL, WORK_LABEL]
-    .flatMap(label => findPlace(places, label) ?? [])
-    .map(({ lat, lng, label }) => ({ lat, lng, label }));
+  const { home, work } = useHomeAndWork();
+  const waypoints = [home, work].flatMap(place =>
+    place ? { lat: place.lat, lng: place.lng, label: place.label } : []
+  );
   return (
     <View style={styles.container}>
       <View>
