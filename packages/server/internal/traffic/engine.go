@@ -27,7 +27,7 @@ type segmentState struct {
 
 func newEngine() *engine {
 	result := &engine{segments: map[string]*segmentState{}, lastProbes: map[Pseudonym]Probe{}}
-	result.snapshot.Store(&Speeds{bySegmentID: map[string]Speed{}})
+	result.snapshot.Store(new(NewSpeeds(map[string]Speed{})))
 	return result
 }
 

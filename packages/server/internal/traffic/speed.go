@@ -32,6 +32,9 @@ type Speeds struct {
 	asOf        time.Time
 }
 
+// NewSpeeds returns a snapshot that takes over bySegmentID.
+func NewSpeeds(bySegmentID map[string]Speed) Speeds { return Speeds{bySegmentID: bySegmentID} }
+
 // Get returns the speed of a segment, or false when the segment is grey.
 func (s Speeds) Get(segmentID string) (Speed, bool) {
 	speed, isKnown := s.bySegmentID[segmentID]

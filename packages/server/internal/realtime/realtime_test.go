@@ -1,0 +1,96 @@
+package realtime
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"covey.app/server/internal/apperror"
+)
+
+func FuzzParseRequest(f *testing.F) {
+	for _, seed := range []string{
+		`{"type":"ping","id":1}`,
+		`{"type":"subscribe","channel":"segments:a,b"}`,
+		`{"type":"subscribe","channel":"segments:"}`,
+		`{"type":"unsubscribe","channel":"incidents:r133c-448"}`,
+		`{"type":"subscribe","channel":"community:0E8FA3D2-6B3E-4C1D-9A00-22B455F0382D"}`,
+		`{"type":"probe","mph":41.5,"segmentIds":["a",null]}`,
+		`{"type":"probe","mph":1e999,"position":{"lat":33.4,"lng":-112,"headingDeg":90}}`,
+		`{"type":"probe","mph":4,"position":{"lat":null}}`,
+		`null`, `[]`, "\x00",
+	} {
+		f.Add([]byte(seed))
+	}
+	f.Fuzz(func(t *testing.T, payload []byte) {
+		request, err := parseRequest(payload)
+		if err != nil {
+			require.NotEmpty(t, apperror.GetCode(err), "a refusal needs a code")
+			return
+		}
+		if request.subscribe != nil {
+			reparsed, err := parseChannel(request.subscribe.name)
+			require.NoError(t, err)
+			require.Equal(t, request.subscribe, reparsed)
+			require.NotContains(t, reparsed.segmentIDs, "")
+		}
+	})
+}
+
+func TestASlowClientIsDroppedWhileOthersReceiveEverything(t *testing.T) {
+	isSlowDropped := false
+	slow := newOutbox(func() { isSlowDropped = true })
+	fast := newOutbox(func() { t.Error("the reading client was dropped") })
+	index := regionIndex{subscribers: map[string]map[*outbox]bool{}}
+	index.add("r1c1", slow)
+	index.add("r1c1", fast)
+
+	receivedCount := 0
+	for range 11 {
+		assert.False(t, isSlowDropped)
+		index.publish([]string{"r1c1"}, make([]byte, maxOutboxBytes/10))
+		receivedCount += len(fast.takeAll())
+	}
+
+	assert.True(t, isSlowDropped)
+	assert.Equal(t, 11, receivedCount)
+}
+
+func TestNoMessageFollowsALostOne(t *testing.T) {
+	box := newOutbox(func() {})
+	box.add(make([]byte, maxOutboxBytes+1))
+	box.takeAll()
+
+	box.add([]byte("later"))
+
+	assert.Empty(t, box.takeAll())
+}
+
+func TestAnIncidentInTwoRegionsReachesEachSubscriberOnce(t *testing.T) {
+	both, second := newOutbox(func() {}), newOutbox(func() {})
+	index := regionIndex{subscribers: map[string]map[*outbox]bool{}}
+	index.add("r1c1", both)
+	index.add("r1c2", both)
+	index.add("r1c2", second)
+
+	index.publish([]string{"r1c1", "r1c2"}, []byte("closure"))
+
+	assert.Len(t, both.takeAll(), 1)
+	assert.Len(t, second.takeAll(), 1)
+}
+
+func TestSpeedChangesCoalescePerSubscribedSegment(t *testing.T) {
+	log := speedChangeLog{revisions: map[string]uint64{}}
+	channels := map[string]channel{"first": {segmentIDs: []string{"a", "b"}}, "second": {segmentIDs: []string{"b", "c"}}}
+	log.record([]string{"a"})
+	since := log.getRevision()
+	log.record([]string{"b", "unsubscribed"})
+	log.record([]string{"b", "c"})
+
+	changed, revision := log.listChanges(channels, since)
+	changedAgain, _ := log.listChanges(channels, revision)
+
+	assert.Equal(t, []string{"b", "c"}, changed)
+	assert.Empty(t, changedAgain)
+}
