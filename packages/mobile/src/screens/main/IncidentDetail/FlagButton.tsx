@@ -1,0 +1,63 @@
+// Flags a driver's report for the moderators, with a preset reason.
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+
+import { ActionMenu, Badge, IconButton } from '../../../components';
+import type { Schemas } from '../../../services/schemas';
+
+const REASONS: {
+  reason: Schemas['FlagReason'];
+  label: string;
+  subtitle: string;
+}[] = [
+  {
+    reason: 'inaccurate',
+    label: 'Inaccurate',
+    subtitle: 'The wrong type or place, or it never happened',
+  },
+  {
+    reason: 'offensive',
+    label: 'Offensive',
+    subtitle: 'Abusive or private details in the note',
+  },
+  { reason: 'spam', label: 'Spam', subtitle: 'Advertising or a prank' },
+  {
+    reason: 'other',
+    label: 'Other',
+    subtitle: 'Something else is wrong with it',
+  },
+];
+
+interface FlagButtonProps {
+  hasFlagged: boolean;
+  onFlag: (reason: Schemas['FlagReason']) => void;
+}
+
+export function FlagButton({ hasFlagged, onFlag }: FlagButtonProps) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      {hasFlagged ? (
+        <Badge label="Flagged" icon={Flag} />
+      ) : (
+        <IconButton
+          icon={Flag}
+          label="Flag"
+          variant="plain"
+          color="textSecondary"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      )}
+      <ActionMenu
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title="Flag this report"
+        subtitle="What’s wrong with it?"
+        actions={REASONS.map(({ reason, ...action }) => ({
+          ...action,
+          onPress: () => onFlag(reason),
+        }))}
+      />
+    </>
+  );
+}
