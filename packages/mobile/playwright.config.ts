@@ -79,8 +79,7 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command:
-        'vite build dev --logLevel error && vite preview dev --bypass-lock',
+      command: 'vite build dev && vite preview dev --bypass-lock',
       env: { PORT: serverPort, PREVIEW_PORT: previewPort },
       url: `http://127.0.0.1:${previewPort}/phone.html`,
       reuseExistingServer,

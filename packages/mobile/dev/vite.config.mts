@@ -3,7 +3,8 @@
 
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { Agent } from 'node:http';
+import { createLogger, defineConfig, type Plugin } from 'vite';
 
 const serverPort = process.env.PORT ?? '8080';
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -42,6 +43,18 @@ function transformWorklets(): Plugin {
   };
 }
 
+/** Drops the stack trace that each closed socket and server restart prints. */
+function createQuietLogger() {
+  const logger = createLogger('warn');
+  const logError = logger.error.bind(logger);
+  logger.error = (message, options) => {
+    if (!/proxy (socket )?error/.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 const listenOptions = {
   host: '127.0.0.1',
   port: previewPort,
@@ -51,6 +64,7 @@ const listenOptions = {
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   clearScreen: false,
+  customLogger: createQuietLogger(),
   plugins: [react(), transformWorklets()],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
@@ -78,6 +92,7 @@ export default defineConfig(({ mode }) => ({
       '/api/': {
         target: `http://127.0.0.1:${serverPort}`,
         ws: true,
+        agent: new Agent({ keepAlive: true }),
         rewrite: path => path.slice('/api'.length),
       },
     },

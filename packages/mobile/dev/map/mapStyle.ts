@@ -22,7 +22,7 @@ export const PALETTES = {
     river: '#C3DCEF',
     street: '#FFFFFF',
     streetCasing: '#DDDAD0',
-    minorStreet: '#FFFFFF',
+    minorStreet: '#FCFBF8',
     freeway: '#B7BECC',
     label: '#63666E',
     areaLabel: '#6B7A5C',
@@ -48,7 +48,7 @@ const LABEL_FONT = ['Inter Semibold', 'Inter Variable'];
 
 /** Line widths in points at zoom 8, 11, 14 and 17. */
 const ROAD_WIDTHS = {
-  residential: [0.2, 0.6, 3.5, 14],
+  residential: [0.2, 0.5, 2.4, 12],
   collector: [0.4, 1.2, 5, 20],
   arterial: [0.9, 2.6, 8, 28],
   ramp: [0.3, 1.2, 4, 16],
@@ -121,7 +121,7 @@ function createLabelLayers(palette: Palette): LayerSpecification[] {
   const { areaLabel, label, land } = palette;
   const roadLabel = createLabelStyle(label, land, {
     'symbol-placement': 'line',
-    'symbol-spacing': 320,
+    'symbol-spacing': 240,
     'text-padding': 12,
   });
   return [

@@ -26,7 +26,6 @@ main {
   font:
     14px / 1.4 'Inter Variable',
     sans-serif;
-  font-variant-numeric: tabular-nums;
 }
 
 main.dark {

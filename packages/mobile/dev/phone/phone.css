@@ -88,3 +88,9 @@ textarea {
     display: none;
   }
 }
+
+/* Under software compositing, Chromium culls the wrong end of an opaque WebGL
+   canvas that another view partly covers. */
+.maplibregl-canvas {
+  opacity: 0.999;
+}

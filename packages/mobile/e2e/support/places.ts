@@ -2,5 +2,5 @@
 
 export { HOME } from '../../dev/DriveSimulator';
 
-/** Downtown Phoenix, about 23 miles from `HOME` by Loop 202 and I-10. */
+/** Downtown Phoenix, about 21 miles from `HOME`. */
 export const WORK = { lat: 33.45, lng: -112.074 };

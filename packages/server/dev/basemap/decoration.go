@@ -16,7 +16,7 @@ const (
 	// freewayClearanceMi keeps decorative streets away from freeways and their ramps.
 	freewayClearanceMi = 0.07
 	// branchShare is the share of blocks at which a decorative street starts.
-	branchShare = 0.25
+	branchShare = 0.18
 
 	maxLoopDepthBlocks = 6
 	maxLoopWidthBlocks = 4
