@@ -76,7 +76,7 @@ func TestRotationTakesTurnsAmongEqualAds(t *testing.T) {
 	var adRotation rotation
 	var actual []int
 	for range 6 {
-		actual = append(actual, adRotation.chooseCandidate(candidates, api.AdKindBanner, getJanuaryTime(12, 0, 0)))
+		actual = append(actual, adRotation.chooseCandidate(candidates, api.AdKindBanner))
 	}
 
 	require.Equal(t, []int{0, 1, 2, 0, 1, 2}, actual)

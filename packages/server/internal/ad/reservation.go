@@ -44,7 +44,7 @@ func (s *Service) reserveBest(ctx context.Context, ads *catalog, candidates []ca
 			if candidates = usage.filterCandidates(candidates); len(candidates) == 0 {
 				return nil
 			}
-			index := s.rotation.chooseCandidate(candidates, kind, phoenixtime.StartOfDay(now))
+			index := s.rotation.chooseCandidate(candidates, kind)
 			chosen := candidates[index]
 			candidates = slices.Delete(candidates, index, index+1)
 			if err := lockAndCheckDailyLimit(tx, ads, chosen.ad, day); err != nil {

@@ -2,20 +2,19 @@ package ad
 
 import (
 	"sync"
-	"time"
 
 	"github.com/google/uuid"
 
 	"covey.app/server/internal/api"
 )
 
-// rotation evens out equally ranked ads by the number of times that this node
-// chose each one today. Nodes that are each even are even together, so the
-// counts are not shared.
+// rotation is a round robin among equally ranked ads. Nodes that each rotate
+// evenly are even together, so it is not shared.
 type rotation struct {
-	mutex  sync.Mutex
-	day    time.Time
-	counts map[rotationKey]int
+	mutex       sync.Mutex
+	choiceCount int64
+	// lastChoices holds the value of choiceCount when each ad was last chosen.
+	lastChoices map[rotationKey]int64
 }
 
 type rotationKey struct {
@@ -23,24 +22,25 @@ type rotationKey struct {
 	kind api.AdKind
 }
 
-// chooseCandidate returns the index of the best candidate and counts the choice:
-// the lowest rank, then the ad that the user had least today, then the ad that
-// this node chose least today. candidates must not be empty.
-func (r *rotation) chooseCandidate(candidates []candidate, kind api.AdKind, day time.Time) int {
+// chooseCandidate returns the index of the best candidate: the lowest rank, then the
+// ad that the user had least today, then the ad that this node chose least recently.
+// candidates must not be empty.
+func (r *rotation) chooseCandidate(candidates []candidate, kind api.AdKind) int {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	if day.After(r.day) {
-		r.day, r.counts = day, map[rotationKey]int{}
+	if r.lastChoices == nil {
+		r.lastChoices = map[rotationKey]int64{}
 	}
 
 	getKey := func(index int) rotationKey { return rotationKey{candidates[index].ad.ID, kind} }
 	bestIndex := 0
 	for index := range candidates {
 		order := compareCandidates(candidates[index], candidates[bestIndex])
-		if order < 0 || (order == 0 && r.counts[getKey(index)] < r.counts[getKey(bestIndex)]) {
+		if order < 0 || (order == 0 && r.lastChoices[getKey(index)] < r.lastChoices[getKey(bestIndex)]) {
 			bestIndex = index
 		}
 	}
-	r.counts[getKey(bestIndex)]++
+	r.choiceCount++
+	r.lastChoices[getKey(bestIndex)] = r.choiceCount
 	return bestIndex
 }
