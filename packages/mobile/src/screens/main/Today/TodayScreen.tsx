@@ -1,11 +1,9 @@
 // A route's community today: how many drove it, what they see and what they reported.
-import RouteOff from 'lucide-react-native/icons/route-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
-  EmptyState,
   Icon,
   OfflineBanner,
   QueryState,
@@ -13,37 +11,42 @@ import {
   Screen,
   Text,
 } from '../../../components';
+import { SavedRouteGate } from '../../../components/routes/SavedRouteGate';
 import { useUser } from '../../../context/AuthContext';
 import { useRouteChanges, useRouteCommunity } from '../../../hooks/useLiveData';
-import { useSavedRoute } from '../../../hooks/useRoutes';
 import type { ScreenProps } from '../../../navigation/types';
+import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
 import { DailyCountCard } from './DailyCountCard';
 import { ReportList } from './ReportList';
 import { SectionList } from './SectionList';
 
 export function TodayScreen({ route: { params } }: ScreenProps<'Today'>) {
-  const route = useSavedRoute(params.routeId).data;
-  const community = useRouteCommunity(params.routeId);
+  return (
+    <SavedRouteGate routeId={params.routeId}>
+      {route => <TodayContent route={route} />}
+    </SavedRouteGate>
+  );
+}
+
+interface TodayContentProps {
+  route: Schemas['Route'];
+}
+
+function TodayContent({ route }: TodayContentProps) {
+  const community = useRouteCommunity(route.id);
   const { sharingEnabled } = useUser();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  useRouteChanges(route ? [route] : [], () => void community.refetch());
+  useRouteChanges([route], () => void community.refetch());
 
   const refresh = () => {
     setIsRefreshing(true);
     void community.refetch().finally(() => setIsRefreshing(false));
   };
 
-  if (route === null) {
-    return (
-      <Screen title="Today">
-        <EmptyState icon={RouteOff} title="This route was deleted" />
-      </Screen>
-    );
-  }
   return (
     <Screen
-      title={route ? `Today on ${route.name}` : 'Today'}
+      title={`Today on ${route.name}`}
       onRefresh={refresh}
       isRefreshing={isRefreshing}
     >
