@@ -1,7 +1,7 @@
 // Other drivers who share their speed through the real socket.
 import { expect, type Page, test } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { WebSocket } from 'ws';
+import WebSocket from 'ws';
 
 import { API_PATH } from '../../dev/devApi';
 import type { Schemas } from '../../src/services/schemas';
@@ -56,7 +56,10 @@ async function sendMessage(
 ): Promise<Schemas['ServerMessage']> {
   const { accessToken } = await driver.createSession();
   const url = new URL(`${API_PATH}/ws`, test.info().project.use.baseURL);
-  const socket = new WebSocket(url, ['bearer', accessToken]);
+  const socket = new WebSocket(url.href.replace(/^http/, 'ws'), [
+    'bearer',
+    accessToken,
+  ]);
   return new Promise((resolve, reject) => {
     socket.on('error', reject);
     socket.on('open', () => socket.send(JSON.stringify(message)));
