@@ -75,13 +75,13 @@ func (s *devServer) createSampleAd(ctx context.Context, sample sampleAd, targets
 	})
 }
 
-// insertSampleResults writes the report's tables for the days before today. Its drivers belong to no account.
+// insertSampleResults writes the report's tables up to a half day today. Its drivers belong to no account.
 func (s *devServer) insertSampleResults(ctx context.Context, sample sampleAd, created api.Ad, today time.Time) error {
 	db := s.DB.WithContext(ctx)
 	random := rand.New(rand.NewPCG(uint64(sample.dailyDriverCount), 0))
 	// A fifth of a day's drivers are not seen again, except on the last day, when none is.
 	lastSeenDivisor := 1
-	for dayOffset := min(-1, sample.lastDay); dayOffset >= sample.firstDay; dayOffset-- {
+	for dayOffset := min(0, sample.lastDay); dayOffset >= sample.firstDay; dayOffset-- {
 		day := today.AddDate(0, 0, dayOffset)
 		if !slices.Contains(created.Weekdays, int(day.Weekday())) {
 			continue
@@ -89,6 +89,9 @@ func (s *devServer) insertSampleResults(ctx context.Context, sample sampleAd, cr
 		driverCount := sample.dailyDriverCount * (85 + random.IntN(30)) / 100
 		if day.Weekday() == time.Saturday || day.Weekday() == time.Sunday {
 			driverCount /= 3
+		}
+		if dayOffset == 0 {
+			driverCount /= 2
 		}
 		audioCount := driverCount / 2
 		interruptedCount := audioCount * (4 + random.IntN(8)) / 100

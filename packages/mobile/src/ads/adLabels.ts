@@ -1,6 +1,7 @@
 // How the operator's screens word an ad's schedule, status and driver counts.
 import { formatNumber, joinDetails } from '../helpers/format';
 import {
+  DAY_MS,
   formatDate,
   formatInPhoenix,
   formatTimeOfDay,
@@ -10,6 +11,8 @@ import {
 } from '../helpers/time';
 import type { Schemas } from '../services/schemas';
 import type { Tone } from '../theme';
+
+const MAX_YEARLESS_RANGE_MS = 335 * DAY_MS;
 
 export const AD_STATUSES = ['live', 'scheduled', 'paused', 'ended'] as const;
 
@@ -40,11 +43,12 @@ export function formatWeeklySchedule({
   return joinDetails(formatWeekdays(weekdays), formatTimeWindow(timeWindow));
 }
 
-/** "Jan 11 – Feb 12", with the years when they differ. */
+/** "Jan 11 – Feb 12", with the years when the range is reversed or over 11 months. */
 export function formatDateRange(first: Instant, last: Instant): string {
-  const isOneYear = formatInPhoenix(first, 'y') === formatInPhoenix(last, 'y');
+  const lengthMs = toEpochMs(last) - toEpochMs(first);
+  const isUnambiguous = lengthMs >= 0 && lengthMs <= MAX_YEARLESS_RANGE_MS;
   const format = (instant: Instant) =>
-    isOneYear ? formatDate(instant) : formatInPhoenix(instant, 'MMM d, y');
+    isUnambiguous ? formatDate(instant) : formatInPhoenix(instant, 'MMM d, y');
   return `${format(first)} – ${format(last)}`;
 }
 

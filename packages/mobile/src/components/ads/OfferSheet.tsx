@@ -55,7 +55,7 @@ export function OfferSheet({
       </Row>
       {!!ad.audioText && <Text color="textSecondary">{ad.audioText}</Text>}
       <Card tone="action" style={styles.explanation}>
-        <Row style={styles.point}>
+        <Row gap={spacing.md} style={styles.point}>
           <Icon icon={Route} color="action" />
           <View style={styles.fill}>
             <Text role="heading" variant="bodyStrong">
@@ -64,7 +64,7 @@ export function OfferSheet({
             <Text>{explainAdChoice(reason)}</Text>
           </View>
         </Row>
-        <Row style={styles.point}>
+        <Row gap={spacing.md} style={styles.point}>
           <Icon icon={ShieldCheck} color="action" />
           <Text variant="caption" style={styles.fill}>
             Advertisers only see totals, never your name, your routes or where
@@ -93,5 +93,5 @@ export function OfferSheet({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   explanation: { gap: spacing.md },
-  point: { alignItems: 'flex-start', columnGap: spacing.md },
+  point: { alignItems: 'flex-start' },
 });

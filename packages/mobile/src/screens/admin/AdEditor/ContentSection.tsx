@@ -31,6 +31,7 @@ export function ContentSection() {
           name="audioText"
           label="Audio script"
           multiline
+          numberOfLines={5}
           hint={
             scriptLength === 0
               ? 'Read aloud after “Sponsored.” Leave it empty for a banner only.'
@@ -41,6 +42,7 @@ export function ContentSection() {
           control={control}
           name="linkUrl"
           label="Website (optional)"
+          placeholder="example.com"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -20,10 +20,9 @@ export function PreviewSection() {
     name: ['title', 'offerText', 'imageUrl', 'audioText'],
   });
   const script = audioText.trim();
-  const ad =
-    title.trim() || offerText.trim()
-      ? { title: title.trim() || 'Business name', offerText, imageUrl }
-      : { title: 'Business name', offerText: 'The offer goes here', imageUrl };
+  const ad = title.trim()
+    ? { title, offerText, imageUrl }
+    : { title: 'Business name', offerText: offerText || 'The offer', imageUrl };
   return (
     <>
       <SectionLabel

@@ -17,7 +17,6 @@ import {
   FieldError,
   Icon,
   ListRow,
-  Row,
   SwitchRow,
   Text,
   Touchable,
@@ -33,7 +32,7 @@ const MORNING_WINDOW = { start: '05:30', end: '10:00' };
 const presets = [
   { label: 'Weekday mornings', weekdays: WORKWEEK, timeWindow: MORNING_WINDOW },
   {
-    label: 'Weekday evenings',
+    label: 'Evening rush',
     weekdays: WORKWEEK,
     timeWindow: { start: '15:00', end: '19:00' },
   },
@@ -115,12 +114,12 @@ export function ScheduleCard({ isInitiallyExpanded }: ScheduleCardProps) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <Row isWrapping gap={0} style={styles.summary}>
+        <View style={styles.summary}>
           <Text variant="headline">{hoursLabel}</Text>
           <Text variant="caption" color="textSecondary">
             {datesLabel}
           </Text>
-        </Row>
+        </View>
         <Icon
           icon={isExpanded ? ChevronUp : ChevronDown}
           size={18}
@@ -134,7 +133,7 @@ export function ScheduleCard({ isInitiallyExpanded }: ScheduleCardProps) {
       <FieldError message={weekdays.fieldState.error?.message} />
       {isExpanded && (
         <View>
-          <Row isWrapping gap={0} style={styles.presets}>
+          <View style={styles.presets}>
             {presets.map(preset => (
               <Chip
                 key={preset.label}
@@ -149,7 +148,7 @@ export function ScheduleCard({ isInitiallyExpanded }: ScheduleCardProps) {
                 }}
               />
             ))}
-          </Row>
+          </View>
           <Divider />
           <SwitchRow
             title="All day"
@@ -183,6 +182,18 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: touchTarget.standard,
   },
-  summary: { flex: 1, justifyContent: 'space-between', columnGap: spacing.sm },
-  presets: { columnGap: spacing.sm, paddingVertical: spacing.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    paddingVertical: spacing.sm,
+  },
 });

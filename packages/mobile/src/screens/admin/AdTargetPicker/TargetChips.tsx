@@ -2,7 +2,7 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { Icon, Row, Text, Touchable } from '../../../components';
+import { Icon, Text, Touchable } from '../../../components';
 import type { AdTarget } from '../../../services/adAdmin';
 import { createStyles, radius, spacing, touchTarget } from '../../../theme';
 
@@ -14,7 +14,7 @@ interface TargetChipsProps {
 export function TargetChips({ targets, onChange }: TargetChipsProps) {
   const styles = useStyles();
   return (
-    <Row isWrapping gap={0} style={styles.chips}>
+    <View style={styles.chips}>
       {targets.map((target, index) => {
         const isLost = target.segmentIds.length === 0;
         const color = isLost ? 'warning' : 'action';
@@ -41,12 +41,12 @@ export function TargetChips({ targets, onChange }: TargetChipsProps) {
           </Touchable>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  chips: { flex: 1, columnGap: 6 },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: {
     minHeight: touchTarget.standard,
     maxWidth: '100%',
