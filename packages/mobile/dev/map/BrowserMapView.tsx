@@ -3,14 +3,20 @@
 
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import type { MapViewProps } from '../../src/platform';
 import type { MapSize } from '../../src/platform/mapCamera';
 import { MapContainer } from '../../src/platform/MapContainer';
 import { useCameraMove } from '../../src/platform/useCameraMove';
 import { BrowserMarker } from './BrowserMarker';
 import { createMap, moveCamera } from './createMap';
-import { mountedMaps } from './mapControls';
+import { isPaused, mountedMaps, pauseChanges } from './mapControls';
 import { listenToMap } from './mapEvents';
 import { createMapStyle, PALETTES } from './mapStyle';
 import { createOverlayFeatures, OVERLAY_SOURCE } from './overlay';
@@ -29,6 +35,9 @@ function MapCanvas(props: MapViewProps & { size: MapSize }) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const move = useCameraMove(props.camera, props.size);
+  const activeMap = useSyncExternalStore(pauseChanges.subscribe, () =>
+    isPaused() ? null : map
+  );
   const getProps = useEffectEvent(() => props);
   const getMove = useEffectEvent(() => move);
 
@@ -49,16 +58,16 @@ function MapCanvas(props: MapViewProps & { size: MapSize }) {
 
   // A new style empties the overlay, hence `isDark`.
   useEffect(() => {
-    void map
+    void activeMap
       ?.getSource<GeoJSONSource>(OVERLAY_SOURCE)
       ?.setData(createOverlayFeatures(lines, circles));
-  }, [map, isDark, lines, circles]);
+  }, [activeMap, isDark, lines, circles]);
 
   useEffect(() => {
-    if (map) {
-      moveCamera(map, move);
+    if (activeMap) {
+      moveCamera(activeMap, move);
     }
-  }, [map, move]);
+  }, [activeMap, move]);
 
   return (
     <div

@@ -2,9 +2,29 @@
 
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import type { MapViewProps } from '../../src/platform';
+import { Emitter } from '../../src/platform/Emitter';
 
 /** Every mounted map, oldest first, with a getter for its current props. */
 export const mountedMaps = new Map<MapLibreMap, () => MapViewProps>();
+
+export const pauseChanges = new Emitter<void>();
+let pauseCount = 0;
+
+export function isPaused(): boolean {
+  return pauseCount > 0;
+}
+
+/** Draws no map during `action`, since a software-rendered frame is slow. */
+export async function pauseWhile(action: () => Promise<void>): Promise<void> {
+  pauseCount++;
+  pauseChanges.emit();
+  try {
+    await action();
+  } finally {
+    pauseCount--;
+    pauseChanges.emit();
+  }
+}
 
 function listVisibleMaps(): MapLibreMap[] {
   return [...mountedMaps.keys()].filter(map =>

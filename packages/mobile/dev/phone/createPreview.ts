@@ -66,6 +66,10 @@ export function createPreview(clock: DevClock) {
     appLifecycle.setForeground(true);
   }
 
+  function fastForward(durationMs: number): Promise<void> {
+    return map.pauseWhile(() => clock.fastForward(durationMs));
+  }
+
   installNetworkGate(connectivity);
   setOffline(localStorage.getItem(IS_OFFLINE_KEY) === 'true');
   setLocationPermission(
@@ -74,5 +78,5 @@ export function createPreview(clock: DevClock) {
   );
 
   const car = new DriveSimulator(clock, location);
-  return { platform, car, map, setOffline, setLocationPermission };
+  return { platform, car, map, fastForward, setOffline, setLocationPermission };
 }

@@ -89,8 +89,8 @@ textarea {
   }
 }
 
-/* Under software compositing, Chromium culls the wrong end of an opaque WebGL
-   canvas that another view partly covers. */
+/* Under software compositing, Chromium culls the wrong end of a WebGL canvas
+   that another view partly covers. It does not cull a rotated one. */
 .maplibregl-canvas {
-  opacity: 0.999;
+  transform: rotate(0.001deg);
 }

@@ -30,7 +30,7 @@ export class Car {
       () => window.preview.car.remainingMi
     );
     await this.page.evaluate(
-      durationMs => window.preview.platform.clock.fastForward(durationMs),
+      durationMs => window.preview.fastForward(durationMs),
       (remainingMi / mph) * HOUR_MS + FIX_INTERVAL_MS
     );
   }

@@ -41,7 +41,7 @@ export class Phone {
   /** Runs time quickly in the app and the server, with every timer and fix. */
   fastForward(durationMs: number): Promise<void> {
     return this.page.evaluate(
-      value => window.preview.platform.clock.fastForward(value),
+      value => window.preview.fastForward(value),
       durationMs
     );
   }
