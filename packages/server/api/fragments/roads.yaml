@@ -25,7 +25,7 @@ paths:
       summary: Matches a recorded drive to the roads, as it was driven.
       description: |
         Refusals (422): `recording_too_short`, `recording_too_long`,
-        `recording_unordered`, `recording_off_road` and `outside_coverage`.
+        `recording_unordered` and `outside_coverage`.
       requestBody:
         required: true
         content:

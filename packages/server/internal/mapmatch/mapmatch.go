@@ -31,7 +31,6 @@ var (
 	ErrTooShort  = apperror.Unprocessable("recording_too_short", "Recording too short")
 	ErrTooLong   = apperror.Unprocessable("recording_too_long", "Recording too long. A route can be up to 4 hours and 300 miles.")
 	ErrUnordered = apperror.Unprocessable("recording_unordered", "This recording's times are out of order. Check your phone's clock and record it again.")
-	ErrOffRoad   = apperror.Unprocessable("recording_off_road", "This recording doesn't follow any road on our map.")
 )
 
 // Fix is one GPS reading.
@@ -65,9 +64,6 @@ func Match(network *roadgraph.Network, fixes []Fix) (roadgraph.Path, error) {
 	if path.LengthMi() < MinLengthMi {
 		return roadgraph.Path{}, ErrTooShort
 	}
-	if len(path.SegmentIDs()) == 0 {
-		return roadgraph.Path{}, ErrOffRoad
-	}
 	return path, nil
 }
 
@@ -76,14 +72,14 @@ func Rematch(network *roadgraph.Network, geometry []geo.Point) roadgraph.Path {
 	if len(geometry) < 2 {
 		return roadgraph.Path{}
 	}
+	// The spacing grows for a geometry of absurd length, which bounds the work.
+	spacingMi := max(rematchSpacingMi, geo.LengthMi(geometry)/MaxFixCount)
 	observations := []observation{{point: geometry[0]}}
 	for index, end := range geometry[1:] {
 		start := geometry[index]
-		if geo.NewBounds(start, end).Intersects(network.Coverage) {
-			stepCount := math.Ceil(geo.DistanceMi(start, end) / rematchSpacingMi)
-			for step := 1.0; step < stepCount; step++ {
-				observations = append(observations, observation{point: geo.Interpolate(start, end, step/stepCount)})
-			}
+		stepCount := math.Ceil(geo.DistanceMi(start, end) / spacingMi)
+		for step := 1.0; step < stepCount; step++ {
+			observations = append(observations, observation{point: geo.Interpolate(start, end, step/stepCount)})
 		}
 		observations = append(observations, observation{point: end})
 	}

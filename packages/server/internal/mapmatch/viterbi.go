@@ -29,6 +29,9 @@ const (
 	networkChangeCost = 30
 	// beamWidth drops states this much costlier than the best. It exceeds the cost of leaving the network.
 	beamWidth = 60
+	// Across a gap over longGapMi each origin costs a wide search, so only the best few are tried.
+	longGapMi          = 0.3
+	longGapOriginCount = 4
 )
 
 // state is one explanation of an observation, with the cheapest history that leads to it.
@@ -95,6 +98,9 @@ func computeEmissionCost(position roadgraph.Position, sigmaMi float64) float64 {
 func linkStates(search *localSearch, previous, next []*state, straightMi float64) {
 	for _, to := range next {
 		to.cost = math.Inf(1)
+	}
+	if straightMi > longGapMi {
+		previous = previous[:min(len(previous), longGapOriginCount)]
 	}
 	for _, from := range previous {
 		for _, to := range next {

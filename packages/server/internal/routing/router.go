@@ -9,7 +9,7 @@ import (
 	"covey.app/server/internal/roadgraph"
 )
 
-// customizeInterval is the pause after a customization, in which further changes accumulate.
+// customizeInterval is the least time between the starts of two customizations.
 const customizeInterval = 500 * time.Millisecond
 
 // Router keeps a Planner current with the network and the live conditions.
@@ -54,12 +54,13 @@ func (r *Router) Run(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case <-r.changes:
-			r.applyConditions()
 		}
+		intervalElapsed := time.After(customizeInterval)
+		r.applyConditions()
 		select {
 		case <-ctx.Done():
 			return
-		case <-time.After(customizeInterval):
+		case <-intervalElapsed:
 		}
 	}
 }
