@@ -19,7 +19,9 @@ const (
 type observation struct {
 	point      geo.Point
 	accuracyMi float64
-	fixes      []Fix // the cluster that point is the centroid of, if any
+	// isExact marks a point of a saved geometry, as opposed to a GPS position.
+	isExact bool
+	fixes   []Fix // the cluster that point is the centroid of, if any
 }
 
 // clusterFixes replaces each run of nearby fixes with its centroid, which averages

@@ -74,14 +74,14 @@ func Rematch(network *roadgraph.Network, geometry []geo.Point) roadgraph.Path {
 	}
 	// The spacing grows for a geometry of absurd length, which bounds the work.
 	spacingMi := max(rematchSpacingMi, geo.LengthMi(geometry)/MaxFixCount)
-	observations := []observation{{point: geometry[0]}}
+	observations := []observation{{point: geometry[0], isExact: true}}
 	for index, end := range geometry[1:] {
 		start := geometry[index]
 		stepCount := math.Ceil(geo.DistanceMi(start, end) / spacingMi)
 		for step := 1.0; step < stepCount; step++ {
-			observations = append(observations, observation{point: geo.Interpolate(start, end, step/stepCount)})
+			observations = append(observations, observation{point: geo.Interpolate(start, end, step/stepCount), isExact: true})
 		}
-		observations = append(observations, observation{point: end})
+		observations = append(observations, observation{point: end, isExact: true})
 	}
 	return matchObservations(network, observations)
 }

@@ -186,6 +186,16 @@ func TestRematchKeepsTheGeometryOfARoadThatIsGone(t *testing.T) {
 	assert.InDelta(t, 3, path.OffNetworkMi(), 0.03)
 }
 
+func TestRematchDoesNotWeaveThroughSideStreetsWhereARoadIsGone(t *testing.T) {
+	builder := roadgraphtest.NewSourceBuilder()
+	builder.AddWay(map[string]string{"highway": "residential"},
+		at(0, 0), at(0.5, 0), at(0.52, 0.05), at(0.56, -0.05), at(0.6, 0.05), at(0.62, 0), at(1, 0))
+
+	path := mapmatch.Rematch(builder.Build(t), []geo.Point{at(0, 0), at(1, 0)})
+
+	assert.InDelta(t, 1, path.LengthMi(), 0.05)
+}
+
 func TestRematchBoundsItsWorkForAnAbsurdGeometry(t *testing.T) {
 	geometry := slices.Repeat([]geo.Point{{Lat: -60, Lng: -170}, {Lat: 60, Lng: 0}}, 100)
 

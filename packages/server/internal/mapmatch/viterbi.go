@@ -21,6 +21,8 @@ const (
 	// The scale (beta) of the difference between road and straight-line distance grows with the distance.
 	minBetaMi    = 10 * meter
 	betaFraction = 0.1
+	// exactBetaFactor narrows beta between exact points, where no noise explains a detour.
+	exactBetaFactor = 0.2
 
 	uTurnCost = 8
 	// offNetworkCost equals a position error of 4.5 standard deviations.
@@ -41,6 +43,21 @@ type state struct {
 	previous *state
 }
 
+// step is what two consecutive observations say about the move between them.
+type step struct {
+	straightMi float64
+	betaMi     float64
+}
+
+func measureStep(from, to observation) step {
+	straightMi := geo.DistanceMi(from.point, to.point)
+	betaMi := minBetaMi + betaFraction*straightMi
+	if to.isExact {
+		betaMi *= exactBetaFactor
+	}
+	return step{straightMi: straightMi, betaMi: betaMi}
+}
+
 func compareCosts(a, b *state) int { return cmp.Compare(a.cost, b.cost) }
 
 // matchObservations runs the Viterbi algorithm.
@@ -51,7 +68,7 @@ func matchObservations(network *roadgraph.Network, observations []observation) r
 		sigmaMi := max(minSigmaMi, observation.accuracyMi)
 		next := listStates(network, observation.point, sigmaMi)
 		if index > 0 {
-			linkStates(search, states, next, geo.DistanceMi(observations[index-1].point, observation.point))
+			linkStates(search, states, next, measureStep(observations[index-1], observation))
 		}
 		for _, state := range next {
 			state.cost += computeEmissionCost(state.position, sigmaMi)
@@ -95,11 +112,11 @@ func computeEmissionCost(position roadgraph.Position, sigmaMi float64) float64 {
 }
 
 // linkStates gives each of next its cheapest predecessor among previous, which is sorted by cost.
-func linkStates(search *localSearch, previous, next []*state, straightMi float64) {
+func linkStates(search *localSearch, previous, next []*state, step step) {
 	for _, to := range next {
 		to.cost = math.Inf(1)
 	}
-	if straightMi > longGapMi {
+	if step.straightMi > longGapMi {
 		previous = previous[:min(len(previous), longGapOriginCount)]
 	}
 	for _, from := range previous {
@@ -107,25 +124,25 @@ func linkStates(search *localSearch, previous, next []*state, straightMi float64
 			if from.cost >= to.cost {
 				continue
 			}
-			if cost := from.cost + computeTransitionCost(search, from.position, to.position, straightMi); cost < to.cost {
+			if cost := from.cost + computeTransitionCost(search, from.position, to.position, step); cost < to.cost {
 				to.cost, to.previous = cost, from
 			}
 		}
 	}
 }
 
-func computeTransitionCost(search *localSearch, from, to roadgraph.Position, straightMi float64) float64 {
+func computeTransitionCost(search *localSearch, from, to roadgraph.Position, step step) float64 {
 	switch {
 	case from.Segment == nil && to.Segment == nil:
 		return 0
 	case from.Segment == nil || to.Segment == nil:
 		return networkChangeCost
 	}
-	move, isFound := search.findMove(from, to, straightMi)
+	move, isFound := search.findMove(from, to, step.straightMi)
 	if !isFound {
 		return math.Inf(1)
 	}
-	cost := math.Abs(move.distanceMi-straightMi) / (minBetaMi + betaFraction*straightMi)
+	cost := math.Abs(move.distanceMi-step.straightMi) / step.betaMi
 	if move.hasUTurn {
 		cost += uTurnCost
 	}
