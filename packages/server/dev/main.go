@@ -69,6 +69,7 @@ func run(ctx context.Context) error {
 	server.Router.Use(cors.New(cors.Config{AllowOriginsFunc: isLoopbackOrigin}))
 	server.registerDevRoutes()
 	server.registerPreviewRoutes()
+	server.registerAdRoutes()
 	server.OnStart(server.seedData)
 	return server.Run(ctx)
 }

@@ -8,6 +8,7 @@ import (
 	"net/netip"
 	"net/url"
 	"regexp"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/crypto/bcrypt"
@@ -52,12 +53,13 @@ type Config struct {
 
 // SMTP holds the settings of the outgoing mail server.
 type SMTP struct {
-	Host     string `env:"SMTP_HOST,required,notEmpty"`
-	Port     int    `env:"SMTP_PORT" envDefault:"587"`
-	Security string `env:"SMTP_SECURITY" envDefault:"starttls"`
-	Username string `env:"SMTP_USERNAME"`
-	Password string `env:"SMTP_PASSWORD"`
-	From     string `env:"MAIL_FROM,required,notEmpty"`
+	Host     string        `env:"SMTP_HOST,required,notEmpty"`
+	Port     int           `env:"SMTP_PORT" envDefault:"587"`
+	Security string        `env:"SMTP_SECURITY" envDefault:"starttls"`
+	Timeout  time.Duration `env:"SMTP_TIMEOUT" envDefault:"8s"`
+	Username string        `env:"SMTP_USERNAME"`
+	Password string        `env:"SMTP_PASSWORD"`
+	From     string        `env:"MAIL_FROM,required,notEmpty"`
 }
 
 // LoadStorage reads and validates the storage settings in environment.
@@ -102,6 +104,7 @@ func (c Config) validate() error {
 	require(c.BcryptCost >= bcrypt.MinCost && c.BcryptCost <= bcrypt.MaxCost,
 		"BCRYPT_COST must be from %d to %d, not %d", bcrypt.MinCost, bcrypt.MaxCost, c.BcryptCost)
 	require(c.AuthRateLimitPerMinute > 0, "AUTH_RATE_LIMIT_PER_MINUTE must be positive, not %d", c.AuthRateLimitPerMinute)
+	require(c.SMTP.Timeout > 0, "SMTP_TIMEOUT must be positive, not %s", c.SMTP.Timeout)
 	for _, proxy := range c.TrustedProxies {
 		_, addressError := netip.ParseAddr(proxy)
 		_, prefixError := netip.ParsePrefix(proxy)

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"net/netip"
 	"slices"
 	"strings"
 	"time"
@@ -19,7 +20,7 @@ import (
 
 type identityKey struct{}
 
-var errWrongRole = apperror.Forbidden("forbidden", "Your account doesn't have access to this.")
+var errWrongRole = apperror.Forbidden("forbidden", "Your account doesn’t have access to this.")
 
 // rateLimitedPaths are counted per client address. A refresh is not: its token cannot be
 // guessed, and a mobile carrier puts many phones behind one address.
@@ -43,7 +44,7 @@ func newAuthorizationMiddleware(operations routers.Router, deps Dependencies) fi
 		}
 		c.Locals(operationIDKey{}, route.Operation.OperationID)
 		if slices.Contains(rateLimitedPaths, route.Path) {
-			if err := deps.Limiter.CountRequest(c.Context(), authRule, c.IP()); err != nil {
+			if err := deps.Limiter.CountRequest(c.Context(), authRule, getClientNetwork(c)); err != nil {
 				return err
 			}
 		}
@@ -81,6 +82,15 @@ func findOperation(c fiber.Ctx, operations routers.Router) (*routers.Route, erro
 		return nil, fiber.ErrNotFound
 	}
 	return route, nil
+}
+
+// getClientNetwork returns the client's IPv4 address, or its IPv6 /64, within which it can pick any address.
+func getClientNetwork(c fiber.Ctx) string {
+	address, err := netip.ParseAddr(c.IP())
+	if err != nil || address.Unmap().Is4() {
+		return c.IP()
+	}
+	return netip.PrefixFrom(address, 64).Masked().String()
 }
 
 func getBearerToken(c fiber.Ctx) string {

@@ -12,7 +12,7 @@ import (
 
 const healthCheckTimeout = 3 * time.Second
 
-var errNotReady = apperror.Unavailable("not_ready", "Covey isn't available right now. Try again in a moment.")
+var errNotReady = apperror.Unavailable("not_ready", "Covey isn’t available right now. Try again in a moment.")
 
 // HealthHandlers serves the readiness check.
 type HealthHandlers struct {

@@ -15,9 +15,9 @@ import (
 var errInternal = apperror.New(fiber.StatusInternalServerError, "internal_error", "Something went wrong on our side. Try again.")
 
 var errorByStatus = map[int]*apperror.Error{
-	fiber.StatusNotFound:              apperror.NotFound("not_found", "That doesn't exist."),
-	fiber.StatusMethodNotAllowed:      apperror.New(fiber.StatusMethodNotAllowed, "method_not_allowed", "That action isn't supported."),
-	fiber.StatusRequestEntityTooLarge: apperror.New(fiber.StatusRequestEntityTooLarge, "request_too_large", "That's too large to send."),
+	fiber.StatusNotFound:              apperror.NotFound("not_found", "That doesn’t exist."),
+	fiber.StatusMethodNotAllowed:      apperror.New(fiber.StatusMethodNotAllowed, "method_not_allowed", "That action isn’t supported."),
+	fiber.StatusRequestEntityTooLarge: apperror.New(fiber.StatusRequestEntityTooLarge, "request_too_large", "That’s too large to send."),
 }
 
 // newErrorHandler returns the one function that turns an error into an application/problem+json reply.

@@ -20,9 +20,9 @@ const (
 	maxFieldErrorCount = 20
 	bodyField          = "body"
 
-	invalidRequestMessage   = "Some of that isn't valid. Check it and try again."
-	invalidValueMessage     = "This value isn't valid."
-	invalidCharacterMessage = "This has a character that can't be used."
+	invalidRequestMessage   = "Some of that isn’t valid. Check it and try again."
+	invalidValueMessage     = "This value isn’t valid."
+	invalidCharacterMessage = "This has a character that can’t be used."
 )
 
 // fieldErrors holds one sentence per invalid field, by the field's dotted path.

@@ -6,14 +6,11 @@ import (
 	"errors"
 	"fmt"
 	netmail "net/mail"
-	"time"
 
 	gomail "github.com/wneessen/go-mail"
 
 	"covey.app/server/internal/config"
 )
-
-const sendTimeout = 8 * time.Second
 
 var optionBySecurity = map[string]gomail.Option{
 	"starttls": gomail.WithTLSPolicy(gomail.TLSMandatory),
@@ -45,7 +42,7 @@ func NewSender(settings config.SMTP) (*Sender, error) {
 	if _, err := netmail.ParseAddress(settings.From); err != nil {
 		return nil, fmt.Errorf("MAIL_FROM %q is not an e-mail address: %w", settings.From, err)
 	}
-	options := []gomail.Option{securityOption, gomail.WithPort(settings.Port), gomail.WithTimeout(sendTimeout)}
+	options := []gomail.Option{securityOption, gomail.WithPort(settings.Port), gomail.WithTimeout(settings.Timeout)}
 	if settings.Username != "" {
 		options = append(options,
 			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),

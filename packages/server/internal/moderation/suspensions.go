@@ -11,7 +11,7 @@ import (
 	"covey.app/server/internal/apperror"
 )
 
-var errModeratorNotSuspendable = apperror.Conflict("moderator_not_suspendable", "A moderator can't be suspended.")
+var errModeratorNotSuspendable = apperror.Conflict("moderator_not_suspendable", "A moderator can’t be suspended.")
 
 // SuspendUser suspends a user. Repeating it changes and logs nothing.
 func (s *Service) SuspendUser(ctx context.Context, moderatorID, userID uuid.UUID) error {

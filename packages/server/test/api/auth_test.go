@@ -164,3 +164,12 @@ func TestAuthRateLimitCountsTheAddressThatATrustedProxyAppended(t *testing.T) {
 	redeemFrom(server, "192.0.2.2").RequireStatus(http.StatusUnauthorized)
 	redeemFrom(server, "192.0.2.99, 192.0.2.1").RequireStatus(http.StatusTooManyRequests)
 }
+
+func TestAuthRateLimitCountsAnIPv6NetworkAsOneClient(t *testing.T) {
+	t.Parallel()
+	server := harness.Start(t, harness.Environment{"AUTH_RATE_LIMIT_PER_MINUTE": "1", "TRUSTED_PROXIES": "127.0.0.1"})
+	redeemFrom(server, "2001:db8::1").RequireStatus(http.StatusUnauthorized)
+
+	redeemFrom(server, "2001:db8::2").RequireStatus(http.StatusTooManyRequests)
+	redeemFrom(server, "2001:db8:0:1::1").RequireStatus(http.StatusUnauthorized)
+}
