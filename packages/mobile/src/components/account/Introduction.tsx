@@ -1,8 +1,11 @@
 // The large heading and the sentence that open a sign-up or onboarding page.
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
 import { Text } from '../Text';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 interface IntroductionProps {
   title: string;
@@ -10,9 +13,14 @@ interface IntroductionProps {
 }
 
 export function Introduction({ title, message }: IntroductionProps) {
+  const isNarrow = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
   return (
     <View style={styles.introduction}>
-      <Text role="heading" variant="largeTitle">
+      <Text
+        role="heading"
+        variant="largeTitle"
+        style={isNarrow && styles.narrowTitle}
+      >
         {title}
       </Text>
       <Text color="textSecondary">{message}</Text>
@@ -22,4 +30,5 @@ export function Introduction({ title, message }: IntroductionProps) {
 
 const styles = StyleSheet.create({
   introduction: { gap: 6, marginBottom: spacing.sm },
+  narrowTitle: { fontSize: 26, lineHeight: 31 },
 });

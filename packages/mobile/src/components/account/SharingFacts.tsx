@@ -22,7 +22,7 @@ export function SharingFacts() {
         <ListRow
           icon={Users}
           title="One more in the count"
-          subtitle="Others see only totals of three or more drivers."
+          subtitle="Others see only totals of three or more."
         />
       </Card>
       <SectionLabel>What no other driver sees</SectionLabel>
@@ -35,7 +35,7 @@ export function SharingFacts() {
         <ListRow
           leading={<IconDisc icon={House} tone="success" size={34} />}
           title="Your home, work and routes"
-          subtitle="Side streets near your start and end are left out."
+          subtitle="Side streets at each end are left out."
         />
       </Card>
     </>

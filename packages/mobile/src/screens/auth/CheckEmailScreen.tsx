@@ -54,7 +54,7 @@ export function CheckEmailScreen({
       <EmptyState
         icon={MailCheck}
         title="Check your e-mail"
-        message={`We sent a link to ${email}. Open it on this phone within ${MAGIC_LINK_LIFETIME_MINUTES} minutes to ${goal}.`}
+        message={`We sent a link to\n${email}\n\nOpen it on this phone within ${MAGIC_LINK_LIFETIME_MINUTES} minutes to ${goal}.`}
       />
     </Screen>
   );

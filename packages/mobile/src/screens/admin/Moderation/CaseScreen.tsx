@@ -29,7 +29,7 @@ export function CaseScreen({
 
   return (
     <MapSheetLayout
-      sheetShare={0.7}
+      sheetShare={0.66}
       renderMap={padding => (
         <ThemedMap
           accessibilityLabel="Map of the report"

@@ -6,7 +6,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 
 import { Card, IconDisc, ListRow } from '../../../components';
-import { joinDetails } from '../../../helpers/format';
 import { INCIDENT_LABELS } from '../../../helpers/incidentLabels';
 import { formatDay, formatTime } from '../../../helpers/time';
 import { useNow } from '../../../hooks/useNow';
@@ -51,10 +50,7 @@ export function LogEntryCard({ entry }: LogEntryCardProps) {
       <ListRow
         leading={<IconDisc icon={icon} tone={tone} size={34} />}
         title={`${verb} ${describeSubject(entry)}`}
-        subtitle={joinDetails(
-          `${formatDay(createdAt, nowMs)}, ${formatTime(createdAt)}`,
-          entry.moderatorEmail ?? 'a former moderator'
-        )}
+        subtitle={`${formatDay(createdAt, nowMs)}, ${formatTime(createdAt)}\n${entry.moderatorEmail ?? 'A former moderator'}`}
         onPress={
           incidentId
             ? () => navigation.navigate('ModerationCase', { incidentId })

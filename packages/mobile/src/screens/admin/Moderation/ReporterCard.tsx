@@ -4,14 +4,14 @@ import User from 'lucide-react-native/icons/user';
 import { StyleSheet } from 'react-native';
 
 import {
-  Badge,
+  IconDisc,
   Button,
   Card,
   ListRow,
   Row,
   StatBox,
 } from '../../../components';
-import { formatNumber } from '../../../helpers/format';
+import { formatNumber, joinDetails } from '../../../helpers/format';
 import { formatInPhoenix } from '../../../helpers/time';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
@@ -28,10 +28,18 @@ export function ReporterCard({ reporter }: ReporterCardProps) {
   return (
     <Card testID={`reporter-${id}`} style={styles.card}>
       <ListRow
-        icon={User}
+        leading={
+          <IconDisc
+            icon={suspended ? Ban : User}
+            tone={suspended ? 'danger' : 'action'}
+            size={34}
+          />
+        }
         title={formatUserName(id, displayName)}
-        subtitle={`Joined ${formatInPhoenix(reporter.createdAt, 'MMM d, yyyy')}`}
-        trailing={suspended && <Badge label="Suspended" tone="danger" />}
+        subtitle={joinDetails(
+          suspended && 'Suspended',
+          `Joined ${formatInPhoenix(reporter.createdAt, 'MMM yyyy')}`
+        )}
       />
       <Row>
         <StatBox value={formatNumber(reporter.trust)} label="Trust" />

@@ -13,7 +13,7 @@ export function formatUserName(
   userId: string,
   displayName: string | undefined
 ): string {
-  return displayName || `Driver ${userId.slice(0, 4).toUpperCase()}`;
+  return displayName || `Driver\u00A0${userId.slice(0, 4).toUpperCase()}`;
 }
 
 export function countFlags({ flags }: Schemas['ModerationCase']): number {

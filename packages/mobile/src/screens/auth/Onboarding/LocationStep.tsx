@@ -62,7 +62,7 @@ export function LocationStep({ frame, onNext }: StepProps) {
   return (
     <StepFrame
       {...frame}
-      title="Hear it before you reach it"
+      title={'Hear it before you\u00A0reach\u00A0it'}
       message="Covey needs your location only while you use it. A drive keeps going with the screen locked, until you end it."
       actions={
         permission.status === 'undetermined' ? (

@@ -15,7 +15,7 @@ export function SharingStep({ frame, onNext }: StepProps) {
   return (
     <StepFrame
       {...frame}
-      title="Help the drivers behind you"
+      title={'Help the drivers behind\u00A0you'}
       message="Covey’s live traffic comes from people on your roads. You get every alert either way, and can change this in Settings."
       error={update.error}
       actions={

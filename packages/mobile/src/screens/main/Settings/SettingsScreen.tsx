@@ -51,7 +51,7 @@ export function SettingsScreen() {
           title="Share my speed"
           subtitle={
             settings.sharingEnabled
-              ? 'Without your name, only during a drive'
+              ? 'Only during a drive'
               : 'You still get every alert'
           }
           value={settings.sharingEnabled}
