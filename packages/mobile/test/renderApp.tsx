@@ -14,6 +14,12 @@ import { buildUser } from './fixtures';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app also updates from its own timers and requests, outside `act`,
+// so these tests wait on conditions and React need not warn about it.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 /**
  * Returns the fakes, to be prepared before `renderApp` is called. Calling
  * `renderApp` again acts as a restart. A null `user` starts signed out.

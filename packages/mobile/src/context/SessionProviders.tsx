@@ -10,6 +10,7 @@ import { SessionContext } from './AuthContext';
 import { DriveProvider } from './DriveContext';
 import { RealtimeProvider } from './RealtimeContext';
 import { RecordingProvider } from './RecordingContext';
+import { ReportProvider } from './ReportContext';
 
 /**
  * Outermost first. The content of a modal sheet sees only the providers that
@@ -20,6 +21,7 @@ const providers: ComponentType<PropsWithChildren>[] = [
   RecordingProvider,
   DriveProvider,
   AudioAdProvider,
+  ReportProvider,
   BottomSheetModalProvider,
   NewPasswordPrompt,
 ];
