@@ -94,3 +94,8 @@ textarea {
 .maplibregl-canvas {
   transform: rotate(0.001deg);
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(> input[role='switch']) > div:nth-of-type(2) {
+  background-color: #ffffff !important;
+}
