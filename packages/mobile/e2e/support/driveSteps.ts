@@ -39,3 +39,17 @@ export async function reportAsAnotherDriver(
 ): Promise<Schemas['Incident']> {
   return (await backend.createUser()).reportIncident(route, offsetMi, { type });
 }
+
+/** Covers a long way at once, as after a gap in fixes, and drives the last 0.1 miles. */
+export async function skipAhead(
+  { phone, car }: Pick<DriveFixtures, 'phone' | 'car'>,
+  route: Schemas['Route'],
+  offsetMi: number,
+  durationMs: number
+): Promise<void> {
+  await car.setGpsAvailable(false);
+  await phone.skipTime(durationMs);
+  await car.parkOn(route, offsetMi - 0.1);
+  await car.setGpsAvailable(true);
+  await car.driveTo(offsetMi);
+}

@@ -4,7 +4,7 @@ import type { TripSummary } from '../../drive/tripSummary';
 import type { DriveState } from '../../drive/types';
 import { MINUTE_MS, SECOND_MS } from '../../helpers/time';
 import type { UserStore } from '../UserStore';
-import type { DriveOutbox } from './DriveOutbox';
+import type { DriveOutbox } from './driveOutbox';
 
 const STORAGE_KEY = 'drive';
 const SNAPSHOT_INTERVAL_MS = 10 * SECOND_MS;

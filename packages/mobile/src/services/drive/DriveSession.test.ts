@@ -12,7 +12,7 @@ import { LiveData } from '../liveData';
 import { getRouteSegmentsQuery } from '../routes';
 import type { Schemas } from '../schemas';
 import { UserStore } from '../UserStore';
-import { OUTBOX_RETRY_INTERVAL_MS } from './DriveOutbox';
+import { OUTBOX_RETRY_INTERVAL_MS } from '../Outbox';
 import { DriveSession } from './DriveSession';
 
 const freeway = buildFreeway(20);

@@ -28,7 +28,7 @@ import {
   listCachedAlternates,
   loadRoutePath,
 } from './driveInputs';
-import { DriveOutbox } from './DriveOutbox';
+import { createDriveOutbox, type DriveOutbox } from './driveOutbox';
 import { DriveRecorder } from './DriveRecorder';
 
 export class DriveSession {
@@ -48,7 +48,7 @@ export class DriveSession {
     private readonly services: DriveServices,
     private readonly audioQueue: AudioQueue
   ) {
-    this.outbox = new DriveOutbox(services.session, services.platform.clock);
+    this.outbox = createDriveOutbox(services.session, services.platform.clock);
     this.recorder = new DriveRecorder(services.session.store, this.outbox);
   }
 

@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../components';
+import { DriveAdBanner } from '../../../components/ads/DriveAdBanner';
+import { ReportButton } from '../../../components/report/ReportButton';
+import { ReportSheet } from '../../../components/report/ReportSheet';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { createStyles, spacing, touchTarget } from '../../../theme';
 import { DriveBar } from './DriveBar';
@@ -13,11 +16,11 @@ import { DriveMap } from './DriveMap';
 import { DrivePrompt } from './DrivePrompt';
 import { HeadlineCard } from './HeadlineCard';
 import { LookaheadStrip } from './LookaheadStrip';
-import { ReportButton } from './ReportButton';
 import { Speedometer } from './Speedometer';
 import { StatusPill } from './StatusPill';
 import { useDriveCamera } from './useDriveCamera';
 import { useEndDrive } from './useEndDrive';
+import { useReportCapture } from './useReportCapture';
 import { useWayBack } from './useWayBack';
 
 export function DriveScreen() {
@@ -26,7 +29,12 @@ export function DriveScreen() {
   const camera = useDriveCamera();
   const wayBack = useWayBack(camera.showPoints);
   const { endDrive, confirmEndDrive } = useEndDrive();
-  useHardwareBack(useIsFocused() ? confirmEndDrive : undefined);
+  const { captureReport, sheetProps } = useReportCapture();
+  const isReportOpen = sheetProps.capture !== null;
+  // The open sheet handles the back button itself.
+  useHardwareBack(
+    useIsFocused() && !isReportOpen ? confirmEndDrive : undefined
+  );
 
   return (
     <View style={styles.screen}>
@@ -39,6 +47,7 @@ export function DriveScreen() {
         <HeadlineCard wayBack={wayBack} />
         <DrivePrompt />
         <StatusPill />
+        <DriveAdBanner isSuppressed={isReportOpen} />
         <LookaheadStrip />
         <View style={styles.controls}>
           <View style={styles.leftControls}>
@@ -53,10 +62,11 @@ export function DriveScreen() {
             )}
             <Speedometer />
           </View>
-          <ReportButton />
+          <ReportButton onPress={captureReport} />
         </View>
       </View>
       <DriveBar onEnd={endDrive} />
+      <ReportSheet {...sheetProps} />
     </View>
   );
 }

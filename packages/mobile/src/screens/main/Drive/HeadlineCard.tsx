@@ -1,5 +1,4 @@
 // The card at the top of a drive: the one thing to know at a glance.
-import { useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';
@@ -9,24 +8,20 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Radar from 'lucide-react-native/icons/radar';
 import RouteIcon from 'lucide-react-native/icons/route';
 import RouteOff from 'lucide-react-native/icons/route-off';
-import { useCallback } from 'react';
 
-import { useApi } from '../../../context/AuthContext';
 import { useLocationPermission } from '../../../context/LocationPermissionContext';
 import {
   type Headline,
   LOOKAHEAD_MI,
   selectHeadline,
 } from '../../../drive/selectors';
-import type { DriveState } from '../../../drive/types';
 import { formatDistance } from '../../../helpers/distance';
 import { formatRoad, joinDetails } from '../../../helpers/format';
-import { containsPoint } from '../../../helpers/geometry';
 import { useDriveSelector } from '../../../hooks/useDriveSelector';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { getRoadNetworkQuery } from '../../../services/roads';
 import { AlertCard } from './AlertCard';
 import { MessageCard, type MessageCardProps } from './MessageCard';
+import { useIsOutsideCoverage } from './useIsOutsideCoverage';
 import type { WayBack } from './useWayBack';
 
 interface HeadlineCardProps {
@@ -63,16 +58,6 @@ export function HeadlineCard({ wayBack }: HeadlineCardProps) {
     );
   }
   return <MessageCard {...describeHeadline(headline, wayBack, isOffline)} />;
-}
-
-function useIsOutsideCoverage(): boolean {
-  const coverage = useQuery(getRoadNetworkQuery(useApi())).data?.coverage;
-  const selectIsOutside = useCallback(
-    ({ motion }: DriveState) =>
-      !!coverage && !!motion.fix && !containsPoint(coverage, motion.fix),
-    [coverage]
-  );
-  return useDriveSelector(selectIsOutside) ?? false;
 }
 
 function describeHeadline(

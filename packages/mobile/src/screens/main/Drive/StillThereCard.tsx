@@ -13,6 +13,7 @@ import type { PassPrompt } from '../../../drive/types';
 import { joinDetails } from '../../../helpers/format';
 import { getIncidentLabel } from '../../../helpers/incidentLabels';
 import { getErrorMessage } from '../../../services/apiError';
+import { voteOnIncident } from '../../../services/incidents';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
 import { DRIVE_FONT_SCALE, useCardStyles } from './cardStyles';
@@ -30,7 +31,7 @@ export function StillThereCard({ prompt }: StillThereCardProps) {
   const showToast = useToast();
   const { mutate: sendVote } = useMutation({
     mutationFn: (vote: Schemas['Vote']) =>
-      api.put(`/incidents/${incident.id}/vote`, { vote }),
+      voteOnIncident(api, incident.id, vote),
     onMutate: () => {
       haptics.trigger('success');
       drive.dispatch({ type: 'dismissPassPrompt' });
