@@ -8,7 +8,7 @@ import {
 } from '../support/driveSteps';
 import { createAlternate, getButton } from '../support/routeSteps';
 
-const LOOP_101_AT_UNIVERSITY = { lat: 33.417, lng: -111.89 };
+const LOOP_101_AT_UNIVERSITY = { lat: 33.417, lng: -111.8906 };
 
 test('drive with alerts', async ({ page, phone, car, user, backend }) => {
   const route = await user.createRoute();

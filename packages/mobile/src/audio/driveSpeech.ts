@@ -103,11 +103,11 @@ function describeAlert(incidentId: string, state: DriveState): string | null {
 
 function describeAdvice(advice: Advice, state: DriveState): string {
   const reason = advice.isDetour
-    ? `Your route is closed ahead, but ${advice.alternateName} is open.`
-    : `${advice.alternateName} is now ${describeDuration(advice.savingMin)} faster.`;
+    ? `Your route is closed ahead. ${advice.alternateName} can get you around it.`
+    : `${advice.alternateName} can save you ${describeDuration(advice.savingMin)}.`;
   const roadName = describeRoad(advice.road);
   const distance = describeDistance(advice.offsetMi - state.progress.offsetMi);
   return roadName
     ? `${reason} To switch, take ${roadName} in ${distance}.`
-    : `${reason} It turns off in ${distance}.`;
+    : `${reason} To switch, turn off in ${distance}.`;
 }

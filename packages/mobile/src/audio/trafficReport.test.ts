@@ -56,11 +56,11 @@ describe('composeTrafficReport', () => {
       alternates: [{ ...priceFreeway, estimateMin: 32 }],
     });
     expect(actual).toEqual([
-      'Good morning. Your commute is 41 minutes, 12 minutes longer than usual.',
+      'Good morning. Your commute will take 41 minutes, 12 minutes longer than usual.',
       'A crash on I-10 West at Baseline Road has drivers down to 14 miles an hour.',
       'Farther on, watch for a stalled vehicle on I-10 West at Baseline Road.',
       'After that, I-10 West slows to 22 miles an hour for about 2 miles, starting at Baseline Road.',
-      'Price Freeway is 9 minutes faster right now.',
+      'Price Freeway would save you 9 minutes right now.',
       '38 drivers have shared your roads today.',
       "That's your traffic as of 7:00 AM.",
     ]);
@@ -68,7 +68,7 @@ describe('composeTrafficReport', () => {
 
   it('keeps a quiet morning short', () => {
     expect(composeTexts({})).toEqual([
-      'Good morning. Your commute is 20 minutes, about the same as usual.',
+      'Good morning. Your commute will take 20 minutes, about the same as usual.',
       'No incidents are reported, and traffic is moving well.',
       "That's your traffic as of 7:00 AM.",
     ]);
@@ -79,7 +79,7 @@ describe('composeTrafficReport', () => {
       route: { liveShare: 0.2, delayMin: -6 },
       speeds: [],
     });
-    expect(actual.join(' ')).not.toMatch(/quicker|moving well/);
+    expect(actual.join(' ')).not.toMatch(/less than usual|moving well/);
   });
 
   it.each([

@@ -43,24 +43,25 @@ function describeGreeting({ displayName, nowMs }: TrafficReportInput): string {
   return `Good ${getPartOfDay(nowMs)}${name && `, ${name}`}.`;
 }
 
+/** Sentences follow it with a modal verb, which suits singular and plural names. */
+function describeRoute({ name }: Route): string {
+  return /^(my )?commute$/i.test(name) ? 'Your commute' : name;
+}
+
 function describeEstimate(route: Route): string {
-  const subject = /^(my )?commute$/i.test(route.name)
-    ? 'Your commute'
-    : route.name;
-  if (route.isClosed) return `${subject} has a closure on it right now.`;
+  if (route.isClosed) return "There's a closure on this route right now.";
+  const subject = describeRoute(route);
   const estimate = describeDuration(route.estimateMin);
   const differenceMin = Math.round(Math.abs(route.delayMin));
   const isNotable = differenceMin >= MIN_NOTABLE_DIFFERENCE_MIN;
-  if (isNotable && route.delayMin > 0) {
-    return `${subject} is ${estimate}, ${describeDuration(differenceMin)} longer than usual.`;
-  }
   // Without live speeds a short estimate is an assumption, not good news.
-  if (!hasReliableEstimate(route)) {
-    return `${subject} is about ${estimate} if the roads are clear.`;
+  if (!hasReliableEstimate(route) && !(isNotable && route.delayMin > 0)) {
+    return `${subject} should take ${estimate} if the roads are clear.`;
   }
-  return isNotable
-    ? `${subject} is just ${estimate}, ${describeDuration(differenceMin)} quicker than usual.`
-    : `${subject} is ${estimate}, about the same as usual.`;
+  const comparison = isNotable
+    ? `${describeDuration(differenceMin)} ${route.delayMin > 0 ? 'longer' : 'less'} than usual`
+    : 'about the same as usual';
+  return `${subject} will take ${estimate}, ${comparison}.`;
 }
 
 function describeBestAlternate(
@@ -69,7 +70,7 @@ function describeBestAlternate(
 ): string | null {
   if (route.isClosed) {
     const detour = findBestRoute(alternates.filter(other => !other.isClosed));
-    return detour ? `${detour.name} has no closures reported.` : null;
+    return detour ? `${describeRoute(detour)} would avoid the closure.` : null;
   }
   const best = findBestRoute(
     alternates.filter(other => !other.isClosed && hasReliableEstimate(other))
@@ -79,12 +80,12 @@ function describeBestAlternate(
     Math.round(route.estimateMin) - Math.round(best.estimateMin);
   const difference = describeDuration(Math.abs(savingMin));
   if (savingMin >= MIN_NOTABLE_DIFFERENCE_MIN) {
-    return `${best.name} is ${difference} faster right now.`;
+    return `${describeRoute(best)} would save you ${difference} right now.`;
   }
   if (!hasReliableEstimate(route)) return null;
   return -savingMin >= MIN_NOTABLE_DIFFERENCE_MIN
-    ? `This is your best way to go. ${best.name} would take ${difference} longer.`
-    : `${best.name} would take about the same time.`;
+    ? `This is your best way to go. ${describeRoute(best)} would take ${difference} longer.`
+    : `${describeRoute(best)} would take about the same time.`;
 }
 
 function describeCommunity({ driversToday }: Route): string | null {

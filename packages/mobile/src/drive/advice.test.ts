@@ -38,7 +38,7 @@ describe('faster-route advice', () => {
     drive.setSpeeds(buildSpeeds(freeway, JAM));
     drive.driveTo(5.9);
     expect(drive.sentences).toEqual([
-      'Price Freeway is now 9 minutes faster. To switch, take Loop 202 East in 4 miles.',
+      'Price Freeway can save you 9 minutes. To switch, take Loop 202 East in 4 miles.',
     ]);
   });
 
@@ -87,7 +87,7 @@ describe('faster-route advice', () => {
     drive.setIncidents([buildIncident(freeway, 9, { isClosure: true })]);
     drive.driveTo(3);
     expect(drive.sentences[0]).toMatch(
-      /^Your route is closed ahead, but Price Freeway is open/
+      /^Your route is closed ahead\. Price Freeway can get/
     );
   });
 
