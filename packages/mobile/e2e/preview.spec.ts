@@ -53,3 +53,32 @@ test('a phone-sized window shows the app without the frame', async ({
   );
   await expect(page.getByText('Covey preview')).toBeHidden();
 });
+
+test('the control panel follows the link in the last e-mail', async ({
+  backend,
+  page,
+  user,
+}) => {
+  const { email } = user.credentials;
+  await backend.post('/auth/magic', { email });
+  await expect(() => backend.getLastMail(email)).toPass();
+  const { app, panel } = await openControlPanel(page);
+
+  await panel.getByRole('button', { name: 'Open the last e-mail' }).click();
+  await panel.getByRole('button', { name: 'Open the link in the app' }).click();
+
+  await expect(app.getByText('No routes yet')).toBeVisible();
+});
+
+test('the control panel switches the phone to dark mode', async ({ page }) => {
+  // An emulated color scheme would override the one that the frame inherits.
+  await page.emulateMedia({ colorScheme: null });
+  const { app, panel } = await openControlPanel(page);
+
+  await panel.getByRole('switch', { name: 'Dark mode' }).click();
+
+  await expect(app.locator('.system-bars')).toHaveCSS(
+    'color',
+    'rgb(255, 255, 255)'
+  );
+});
