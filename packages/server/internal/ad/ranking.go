@@ -114,15 +114,17 @@ func isSameTimeOfDay(a, b time.Time) bool {
 func (c *catalog) findCandidates(matches []rankedSegments, now time.Time) []candidate {
 	slices.SortStableFunc(matches, func(a, b rankedSegments) int { return compareRanks(a.rank, b.rank) })
 	var candidates []candidate
-	day := phoenixtime.FormatDate(now)
-	isSeen := make([]bool, len(c.ads))
+	isSeen, localNow := make([]bool, len(c.ads)), toLocalTime(now)
 	for matchIndex := range matches {
 		for _, segmentID := range matches[matchIndex].segmentIDs {
 			for _, adIndex := range c.adIndexes[segmentID] {
-				if item := &c.ads[adIndex]; !isSeen[adIndex] && item.IsRunning(now) && !c.isExhausted(item, day) {
-					candidates = append(candidates, candidate{ad: item, match: &matches[matchIndex], segmentID: segmentID})
+				if isSeen[adIndex] {
+					continue
 				}
 				isSeen[adIndex] = true
+				if item := &c.ads[adIndex]; item.isRunning(localNow) && !c.isExhausted(item, localNow.date) {
+					candidates = append(candidates, candidate{ad: item, match: &matches[matchIndex], segmentID: segmentID})
+				}
 			}
 		}
 	}

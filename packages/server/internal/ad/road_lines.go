@@ -1,6 +1,7 @@
 package ad
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
@@ -18,7 +19,7 @@ type roadLine []*roadgraph.Segment
 // isMainRoad reports whether the target picker offers segment.
 func isMainRoad(segment *roadgraph.Segment) bool {
 	road := segment.Road
-	return road.Name != "" && road.Class != api.RoadClassResidential && road.Class != api.RoadClassRamp
+	return road.Name != "" && !segment.IsRestricted && road.Class != api.RoadClassResidential && road.Class != api.RoadClassRamp
 }
 
 // formatRoadLabel returns "Loop 101 North".
@@ -30,28 +31,53 @@ func formatRoadLabel(road roadgraph.Road) string {
 	return road.Name + " " + strings.ToUpper(direction[:1]) + direction[1:]
 }
 
-// followRoad returns start and its straightest continuations among the segments
-// that canUse accepts. With isBackward the result runs against the traffic.
-func followRoad(network *roadgraph.Network, start *roadgraph.Segment, isBackward bool, canUse func(*roadgraph.Segment) bool) roadLine {
-	var line roadLine
-	isVisited := map[*roadgraph.Segment]bool{}
-	for current := start; current != nil; {
-		line, isVisited[current] = append(line, current), true
-		neighbors := network.Outgoing(current.To)
+// roadStep is a segment that exploreRoad reached, linked to the way there.
+type roadStep struct {
+	segment    *roadgraph.Segment
+	previous   *roadStep
+	distanceMi float64
+}
+
+// exploreRoad searches breadth-first from start, without turning, through the segments
+// that canUse accepts. It takes both branches of a fork, since the straighter one can be an exit.
+func exploreRoad(network *roadgraph.Network, start *roadgraph.Segment, isBackward bool, canUse func(*roadgraph.Segment) bool) []*roadStep {
+	steps := []*roadStep{{segment: start, distanceMi: start.LengthMi}}
+	isVisited := map[*roadgraph.Segment]bool{start: true}
+	for stepIndex := 0; stepIndex < len(steps); stepIndex++ {
+		step := steps[stepIndex]
+		neighbors := network.Outgoing(step.segment.To)
 		if isBackward {
-			neighbors = network.Incoming(current.From)
+			neighbors = network.Incoming(step.segment.From)
 		}
-		headingDeg, bestBendDeg := current.HeadingDeg(), float64(maxBendDeg)
-		current = nil
 		for _, index := range neighbors {
 			next := network.Segment(index)
-			bendDeg := geo.HeadingDifferenceDeg(headingDeg, next.HeadingDeg())
-			if bendDeg < bestBendDeg && !isVisited[next] && canUse(next) {
-				current, bestBendDeg = next, bendDeg
+			if !isVisited[next] && canUse(next) && geo.HeadingDifferenceDeg(step.segment.HeadingDeg(), next.HeadingDeg()) < maxBendDeg {
+				isVisited[next] = true
+				steps = append(steps, &roadStep{segment: next, previous: step, distanceMi: step.distanceMi + next.LengthMi})
 			}
 		}
 	}
+	return steps
+}
+
+// traceBack returns the segments from this step back to the start of the search.
+func (s *roadStep) traceBack() roadLine {
+	var line roadLine
+	for step := s; step != nil; step = step.previous {
+		line = append(line, step.segment)
+	}
 	return line
+}
+
+// traceForward returns the segments from the start of the search to this step.
+func (s *roadStep) traceForward() roadLine {
+	line := s.traceBack()
+	slices.Reverse(line)
+	return line
+}
+
+func findFarthestStep(steps []*roadStep) *roadStep {
+	return slices.MaxFunc(steps, func(a, b *roadStep) int { return cmp.Compare(a.distanceMi, b.distanceMi) })
 }
 
 // joinIntoLines partitions segments into lines.
@@ -64,8 +90,8 @@ func joinIntoLines(network *roadgraph.Network, segments []*roadgraph.Segment) []
 	var lines []roadLine
 	for _, segment := range segments {
 		for isUnused[segment] {
-			before := followRoad(network, segment, true, canUse)
-			line := followRoad(network, before[len(before)-1], false, canUse)
+			first := findFarthestStep(exploreRoad(network, segment, true, canUse)).segment
+			line := findFarthestStep(exploreRoad(network, first, false, canUse)).traceForward()
 			for _, member := range line {
 				delete(isUnused, member)
 			}

@@ -43,13 +43,24 @@ func (s Schedule) getStatus(now time.Time) api.AdStatus {
 	}
 }
 
-// IsRunning reports whether the ad may be served at now. A window that crosses
+// localTime is an instant with its Phoenix calendar fields, converted once for all ads.
+type localTime struct {
+	instant         time.Time
+	date            string
+	weekday, minute int
+}
+
+func toLocalTime(now time.Time) localTime {
+	return localTime{now, phoenixtime.FormatDate(now), int(phoenixtime.Weekday(now)), phoenixtime.MinuteOfDay(now)}
+}
+
+// isRunning reports whether the ad may be served at now. A window that crosses
 // midnight belongs to the weekday on which it starts.
-func (s Schedule) IsRunning(now time.Time) bool {
-	if s.getStatus(now) != api.AdStatusLive {
+func (s Schedule) isRunning(now localTime) bool {
+	if s.getStatus(now.instant) != api.AdStatusLive {
 		return false
 	}
-	weekday, minute := int(phoenixtime.Weekday(now)), phoenixtime.MinuteOfDay(now)
+	weekday, minute := now.weekday, now.minute
 	switch {
 	case s.StartMinute == s.EndMinute:
 		return s.hasWeekday(weekday)

@@ -46,7 +46,7 @@ func TestScheduleIsRunning(t *testing.T) {
 		"overnight, in the middle of the day": {overnight, getJanuaryTime(12, 12, 0), false},
 	} {
 		t.Run(name, func(t *testing.T) {
-			require.Equal(t, testCase.expected, testCase.schedule.IsRunning(testCase.now))
+			require.Equal(t, testCase.expected, testCase.schedule.isRunning(toLocalTime(testCase.now)))
 		})
 	}
 }

@@ -18,9 +18,12 @@ const (
 	// maxTurnGapMi is the widest gap, such as an interchange, between two roads that meet.
 	maxTurnGapMi = 0.5
 	// A section's cost is the taps' distance from it, plus these terms.
-	turnCostMi        = 0.1
-	costPerSectionMi  = 0.02
-	maxSectionMi      = 60
+	turnCostMi       = 0.1
+	costPerGapMi     = 0.25
+	costPerSectionMi = 0.02
+	// streetCostMi makes a tap mean a freeway rather than its frontage road.
+	streetCostMi = 0.1
+
 	fieldSectionStart = "from"
 	fieldSectionEnd   = "to"
 )
@@ -46,8 +49,8 @@ func (s *Service) FindTargetsBetween(from, to geo.Point) ([]api.AdTarget, error)
 	bestCostMi := math.Inf(1)
 	for _, start := range starts {
 		for _, end := range ends {
-			section, gapMi := connectPositions(network, start, end)
-			costMi := start.DistanceMi + end.DistanceMi + gapMi + costPerSectionMi*section.getLengthMi()
+			section, turnCost := connectPositions(network, start, end)
+			costMi := getTapCostMi(start) + getTapCostMi(end) + turnCost + costPerSectionMi*section.getLengthMi()
 			if len(section) > 0 && costMi < bestCostMi {
 				best, bestCostMi = section, costMi
 			}
@@ -57,6 +60,13 @@ func (s *Service) FindTargetsBetween(from, to geo.Point) ([]api.AdTarget, error)
 		return nil, errRoadsApart.WithField(fieldSectionEnd)
 	}
 	return buildRoadTargets(network, best), nil
+}
+
+func getTapCostMi(position roadgraph.Position) float64 {
+	if position.Segment.Road.Class == api.RoadClassFreeway {
+		return position.DistanceMi
+	}
+	return position.DistanceMi + streetCostMi
 }
 
 // findTappedRoads returns the nearest position on each side of each road that the tap can mean.
@@ -77,42 +87,33 @@ func findTappedRoads(network *roadgraph.Network, tap geo.Point) []roadgraph.Posi
 }
 
 // connectPositions returns the segments from start to end with at most one turn, or nil.
-// gapMi is the cost of that turn.
-func connectPositions(network *roadgraph.Network, start, end roadgraph.Position) (section roadLine, gapMi float64) {
-	forward := followNamedRoad(network, start.Segment, false)
+// costMi is the cost of that turn.
+func connectPositions(network *roadgraph.Network, start, end roadgraph.Position) (section roadLine, costMi float64) {
+	forward := exploreNamedRoad(network, start.Segment, false)
 	if start.Segment.Road.Name == end.Segment.Road.Name {
-		index := slices.Index(forward, end.Segment)
+		index := slices.IndexFunc(forward, func(step *roadStep) bool { return step.segment == end.Segment })
 		if index < 0 || (index == 0 && end.OffsetMi < start.OffsetMi) {
 			return nil, 0
 		}
-		return trimSection(forward[:index+1], start, end), 0
+		return trimSection(forward[index].traceForward(), start, end), 0
 	}
 
-	backward := followNamedRoad(network, end.Segment, true)
-	gapMi = maxTurnGapMi
-	for forwardIndex, before := range forward {
-		for backwardIndex, after := range backward {
-			if distanceMi := geo.DistanceMi(before.Geometry[len(before.Geometry)-1], after.Geometry[0]); distanceMi < gapMi {
-				secondRoad := slices.Clone(backward[:backwardIndex+1])
-				slices.Reverse(secondRoad)
-				section, gapMi = slices.Concat(forward[:forwardIndex+1], secondRoad), distanceMi
+	gapMi := maxTurnGapMi
+	for _, after := range exploreNamedRoad(network, end.Segment, true) {
+		for _, before := range forward {
+			turnPoint := before.segment.Geometry[len(before.segment.Geometry)-1]
+			if distanceMi := geo.DistanceMi(turnPoint, after.segment.Geometry[0]); distanceMi < gapMi {
+				section, gapMi = slices.Concat(before.traceForward(), after.traceBack()), distanceMi
 			}
 		}
 	}
-	return trimSection(section, start, end), gapMi + turnCostMi
+	return trimSection(section, start, end), turnCostMi + costPerGapMi*gapMi
 }
 
-func followNamedRoad(network *roadgraph.Network, start *roadgraph.Segment, isBackward bool) roadLine {
-	line := followRoad(network, start, isBackward, func(segment *roadgraph.Segment) bool {
+func exploreNamedRoad(network *roadgraph.Network, start *roadgraph.Segment, isBackward bool) []*roadStep {
+	return exploreRoad(network, start, isBackward, func(segment *roadgraph.Segment) bool {
 		return isMainRoad(segment) && segment.Road.Name == start.Road.Name
 	})
-	lengthMi := 0.0
-	for index, segment := range line {
-		if lengthMi += segment.LengthMi; lengthMi > maxSectionMi {
-			return line[:index]
-		}
-	}
-	return line
 }
 
 // trimSection drops an end segment when less than half of it lies between the taps.

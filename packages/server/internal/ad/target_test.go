@@ -108,3 +108,27 @@ func TestRoadSearchListsCrossStreetsInDrivingOrder(t *testing.T) {
 	require.Equal(t, []string{"N 7th St", "N 6th St", "N 5th St", "N 4th St", "N 3rd St", "N 2nd St", "N 1st St"}, names)
 	require.Equal(t, len(road.SegmentIds), road.CrossStreets[6].SegmentIndex)
 }
+
+func TestSectionFollowsAFreewayPastAStraighterDeadEnd(t *testing.T) {
+	builder, freeway := roadgraphtest.NewSourceBuilder(), map[string]string{"highway": "motorway", "ref": "I 10"}
+	builder.AddWay(freeway, at(0, 0), at(1, 0), at(1.4, 0))
+	builder.AddWay(freeway, at(1, 0), at(2, 0.5), at(3, 1))
+	service := &Service{networks: roadgraph.NewStore(builder.Build(t))}
+
+	_, err := service.FindTargetsBetween(at(0, 0), at(3, 1))
+
+	require.NoError(t, err)
+	require.InDelta(t, 3.2, service.SearchRoads("I-10")[0].LengthMi, 0.1)
+}
+
+func TestTapsBesideAFreewayDoNotSelectItsFrontageRoad(t *testing.T) {
+	builder := roadgraphtest.NewSourceBuilder()
+	builder.AddWay(map[string]string{"highway": "motorway", "ref": "AZ 51"}, at(0, 0), at(0, 3))
+	builder.AddWay(map[string]string{"highway": "secondary", "name": "Price Road"}, at(0.05, 0), at(0.05, 3))
+	service := &Service{networks: roadgraph.NewStore(builder.Build(t))}
+
+	targets, err := service.FindTargetsBetween(at(0.04, 0.2), at(0.04, 2.8))
+
+	require.NoError(t, err)
+	require.Equal(t, []string{"SR 51 North"}, listTargetLabels(targets))
+}
