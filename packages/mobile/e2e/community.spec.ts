@@ -13,7 +13,7 @@ test('Today fills in live as drivers slow down and report', async ({
   const route = await user.createRoute();
   await phone.openApp(user);
   await openToday(page, 'Commute');
-  await expect(page.getByText('You’re early')).toBeVisible();
+  await expect(page.getByText('Quiet so far')).toBeVisible();
   await expect(page.getByText('No reports today')).toBeVisible();
 
   const stretch = { driverCount: 3, fromMi: 12, mph: 14 };

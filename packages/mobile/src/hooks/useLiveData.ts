@@ -42,6 +42,12 @@ export function useRouteCommunity(routeId: string) {
   return useLiveQuery(getRouteCommunityQuery(useApi(), routeId));
 }
 
+export function useRouteCommunityDetails(routeId: string) {
+  return useLiveQuery(
+    getRouteCommunityQuery(useApi(), routeId, { includeDetails: true })
+  );
+}
+
 export function useTrafficMap(bounds: Bounds, zoom: number) {
   return useQuery(getTrafficMapQuery(useApi(), bounds, zoom));
 }

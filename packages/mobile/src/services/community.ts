@@ -4,15 +4,19 @@ import { getCommunityChannel } from './realtime/channels';
 import type { LiveQuery } from './realtime/LiveQueryWatcher';
 import type { Schemas } from './schemas';
 
-/** Events update `ahead` and `daily`. Sections and reports change with a refetch. */
+/**
+ * Events update `ahead` and `daily`. Sections and reports come only with
+ * `includeDetails`, and change with a refetch.
+ */
 export function getRouteCommunityQuery(
   api: ApiClient,
-  routeId: string
+  routeId: string,
+  params = { includeDetails: false }
 ): LiveQuery<Schemas['RouteCommunity']> {
   return {
-    queryKey: ['routeCommunity', routeId],
+    queryKey: ['routeCommunity', routeId, params],
     channels: [getCommunityChannel(routeId)],
-    fetchSnapshot: () => api.get(`/routes/${routeId}/community`),
+    fetchSnapshot: () => api.get(`/routes/${routeId}/community`, { params }),
     applyEvent: (community, event) => {
       if (event.type !== 'community_update' || event.routeId !== routeId) {
         return community;

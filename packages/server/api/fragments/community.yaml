@@ -5,6 +5,10 @@ paths:
       summary: Returns today's drivers on a route, their speeds and their reports, as aggregates.
       parameters:
         - $ref: '#/components/parameters/ResourceId'
+        - name: includeDetails
+          in: query
+          description: False leaves `sections` and `reports` empty, which is much cheaper.
+          schema: { type: boolean, default: true }
       responses:
         '200':
           description: The community.

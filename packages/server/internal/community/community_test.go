@@ -57,6 +57,7 @@ func (f fixture) drive(path roadgraph.Path, mph float64, drivers ...traffic.Pseu
 func (f fixture) describe(path roadgraph.Path) api.RouteCommunity {
 	result, err := f.Describe(f.t.Context(), f.viewerID, path)
 	require.NoError(f.t, err)
+	result.Sections = f.ListSections(path)
 	return result
 }
 

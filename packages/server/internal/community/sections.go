@@ -19,9 +19,9 @@ const (
 	minTrendChangeMph = 5
 )
 
-// listSections divides path by road, and a road where its drivers' color changes.
+// ListSections divides path by road, and a road where its drivers' color changes.
 // Ramps and residential streets are left out.
-func (s *Service) listSections(path roadgraph.Path) []api.CommunitySection {
+func (s *Service) ListSections(path roadgraph.Path) []api.CommunitySection {
 	sections := []api.CommunitySection{}
 	for _, road := range path.SplitSections() {
 		spans := slices.DeleteFunc(slices.Clone(road.Spans), func(span roadgraph.Span) bool { return !isCounted(span) })
@@ -105,9 +105,10 @@ func getSectionColor(spans []roadgraph.Span, samples []traffic.Sample) api.Traff
 
 // getTrend compares the two halves of the probe window. It returns nil unless each has 3 drivers.
 func getTrend(samples []traffic.Sample, now time.Time) *api.SpeedTrend {
-	var earlier, later []traffic.Sample
+	earlier, later := make([]traffic.Sample, 0, len(samples)), make([]traffic.Sample, 0, len(samples))
+	middle := now.Add(-traffic.ProbeWindow / 2)
 	for _, sample := range samples {
-		if now.Sub(sample.RecordedAt) > traffic.ProbeWindow/2 {
+		if sample.RecordedAt.Before(middle) {
 			earlier = append(earlier, sample)
 		} else {
 			later = append(later, sample)

@@ -46,7 +46,7 @@ func (s *Service) CountDriversToday(path roadgraph.Path) *api.DriverCount {
 	return traffic.SuppressSmallCount(counts.today)
 }
 
-// Describe returns the community of a user's route, without its reports.
+// Describe returns the community of a user's route, without its sections and reports.
 func (s *Service) Describe(ctx context.Context, userID uuid.UUID, path roadgraph.Path) (api.RouteCommunity, error) {
 	viewer, err := s.traffic.GetPseudonym(ctx, userID)
 	if err != nil {
@@ -56,7 +56,7 @@ func (s *Service) Describe(ctx context.Context, userID uuid.UUID, path roadgraph
 	return api.RouteCommunity{
 		Daily:    s.getDailyCounts(route),
 		Ahead:    listDriversAhead(route, s.getPositions(), viewer),
-		Sections: s.listSections(path),
+		Sections: []api.CommunitySection{},
 		Reports:  []api.CommunityReport{},
 		AsOf:     s.clock.Now().UTC(),
 	}, nil

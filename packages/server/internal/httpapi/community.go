@@ -28,6 +28,10 @@ func (h CommunityHandlers) GetRouteCommunity(ctx context.Context, request GetRou
 	if err != nil {
 		return nil, err
 	}
+	if includeDetails := request.Params.IncludeDetails; includeDetails != nil && !*includeDetails {
+		return GetRouteCommunity200JSONResponse(result), nil
+	}
+	result.Sections = h.Community.ListSections(path)
 	summaries, err := h.Incidents.ListReportsSince(ctx, userID, path.SegmentIDs(), phoenixtime.StartOfDay(result.AsOf))
 	if err != nil {
 		return nil, err

@@ -1,7 +1,6 @@
 package traffic
 
 import (
-	"cmp"
 	"math"
 	"slices"
 	"time"
@@ -63,16 +62,20 @@ func newSpeed(mph float64, source api.SpeedSource, updatedAt time.Time) Speed {
 }
 
 // GetMedianOfDrivers returns the median of each driver's own median, so that one car cannot
-// outvote the others, and the number of drivers. It reorders samples.
+// outvote the others, and the number of drivers.
 func GetMedianOfDrivers(samples []Sample) (mph float64, driverCount int) {
-	slices.SortFunc(samples, func(a, b Sample) int { return cmp.Compare(a.Driver, b.Driver) })
-	var driverMedians, driverSpeeds []float64
+	// Each driver's samples form a linked list of 1-based positions, which is faster than sorting them.
+	lastPositions, previousPositions := map[Pseudonym]int{}, make([]int, len(samples))
 	for index, sample := range samples {
-		driverSpeeds = append(driverSpeeds, sample.Mph)
-		if index+1 == len(samples) || samples[index+1].Driver != sample.Driver {
-			driverMedians = append(driverMedians, GetMedian(driverSpeeds))
-			driverSpeeds = driverSpeeds[:0]
+		previousPositions[index], lastPositions[sample.Driver] = lastPositions[sample.Driver], index+1
+	}
+	driverMedians := make([]float64, 0, len(lastPositions))
+	var driverSpeeds []float64
+	for _, position := range lastPositions {
+		for driverSpeeds = driverSpeeds[:0]; position > 0; position = previousPositions[position-1] {
+			driverSpeeds = append(driverSpeeds, samples[position-1].Mph)
 		}
+		driverMedians = append(driverMedians, GetMedian(driverSpeeds))
 	}
 	return GetMedian(driverMedians), len(driverMedians)
 }

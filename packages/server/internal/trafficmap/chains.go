@@ -11,9 +11,17 @@ const maxChainTurnDeg = 60
 
 // chain is consecutive segments of one road, class and direction.
 type chain struct {
-	segments []*roadgraph.Segment
-	class    api.RoadClass
-	bounds   geo.Bounds
+	links  []link
+	class  api.RoadClass
+	bounds geo.Bounds
+}
+
+// link copies what a request reads of every segment, so that a chain is contiguous in memory.
+type link struct {
+	segment               *roadgraph.Segment
+	id                    string
+	start                 geo.Point
+	lengthMi, freeFlowMph float64
 }
 
 // buildChains puts every segment but the residential ones in exactly one chain.
@@ -41,7 +49,7 @@ func buildChains(network *roadgraph.Network) []chain {
 			current := chain{class: first.Road.Class, bounds: geo.NewBounds(first.Geometry[0])}
 			for segment := first; segment != nil && !isChained[segment.Index]; segment = successors[segment.Index] {
 				isChained[segment.Index] = true
-				current.segments = append(current.segments, segment)
+				current.links = append(current.links, link{segment, segment.ID, segment.Geometry[0], segment.LengthMi, segment.FreeFlowMph})
 				current.bounds = current.bounds.Extend(segment.Geometry[len(segment.Geometry)-1])
 			}
 			chains = append(chains, current)

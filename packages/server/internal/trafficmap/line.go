@@ -7,7 +7,6 @@ import (
 	"github.com/paulmach/orb/simplify"
 
 	"covey.app/server/internal/geo"
-	"covey.app/server/internal/roadgraph"
 )
 
 const (
@@ -26,11 +25,11 @@ func newMapScale(zoom float64, center geo.Point) mapScale {
 
 // drawLine joins consecutive segments, simplifies them with Douglas-Peucker and moves the
 // result to the driver's right.
-func drawLine(segments []*roadgraph.Segment, scale mapScale) []geo.Point {
-	start := segments[0].Geometry[0]
+func drawLine(links []link, scale mapScale) []geo.Point {
+	start := links[0].start
 	joined := orb.LineString{{start.Lng, start.Lat}}
-	for _, segment := range segments {
-		for _, point := range segment.Geometry[1:] {
+	for _, link := range links {
+		for _, point := range link.segment.Geometry[1:] {
 			joined = append(joined, orb.Point{point.Lng, point.Lat})
 		}
 	}

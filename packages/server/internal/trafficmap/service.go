@@ -79,7 +79,7 @@ func (s *Service) Render(speeds traffic.Speeds, viewport geo.Bounds, zoom float6
 	scale := newMapScale(zoom, viewport.Center())
 	for _, run := range selectRuns(network.chains, speeds, viewport.Pad(roadgraph.MaxSegmentLengthMi), zoom, scale) {
 		result.Lines = append(result.Lines, api.TrafficLine{
-			Geometry: geo.EncodePolyline(drawLine(run.segments, scale)), Color: run.color, RoadClass: run.class,
+			Geometry: geo.EncodePolyline(drawLine(run.links, scale)), Color: run.color, RoadClass: run.class,
 		})
 	}
 	return result
@@ -87,17 +87,17 @@ func (s *Service) Render(speeds traffic.Speeds, viewport geo.Bounds, zoom float6
 
 // selectRuns returns at most MaxLineCount runs in drawing order.
 func selectRuns(chains []chain, speeds traffic.Speeds, bounds geo.Bounds, zoom float64, scale mapScale) []run {
-	var visibleChains []*chain
-	for index := range chains {
-		if chain := &chains[index]; chain.bounds.Intersects(bounds) && zoom >= minZoomByClass[chain.class] {
-			visibleChains = append(visibleChains, chain)
+	var stretches []stretch
+	for _, chain := range chains {
+		if chain.bounds.Intersects(bounds) && zoom >= minZoomByClass[chain.class] {
+			stretches = appendStretches(stretches, chain, speeds, bounds)
 		}
 	}
 	var runs []run
 	for _, stepPoints := range stepLengthsPoints {
 		runs = runs[:0]
-		for _, chain := range visibleChains {
-			runs = appendRuns(runs, chain, speeds, bounds, stepPoints*scale.milesPerPoint)
+		for _, stretch := range stretches {
+			runs = appendRuns(runs, stretch, stepPoints*scale.milesPerPoint)
 		}
 		if len(runs) <= MaxLineCount {
 			break

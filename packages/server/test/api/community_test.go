@@ -26,6 +26,19 @@ func TestHomeAndTodayCountTheSameDrivers(t *testing.T) {
 	}, viewer.getCommunity().Daily)
 }
 
+func TestWithoutDetailsTheCommunityHasOnlyItsCounts(t *testing.T) {
+	f := startTrafficFixture(t)
+	viewer := f.createViewer(f.eastbound)
+	f.driveEastbound(3, 60, f.listSegmentIDs(0, 1.5)...)[0].reportCrash(1)
+	expected := viewer.getCommunity()
+	require.NotEmpty(t, expected.Sections)
+
+	actual := harness.Decode[api.RouteCommunity](viewer.Get("/routes/" + viewer.route.ID.String() + "/community?includeDetails=false"))
+
+	expected.Sections, expected.Reports = []api.CommunitySection{}, []api.CommunityReport{}
+	assert.Equal(t, expected, actual)
+}
+
 func TestCommunityUpdatesArePushedToAnotherNode(t *testing.T) {
 	f := startTrafficFixture(t)
 	viewer := f.onNode(f.StartNode()).createViewer(f.eastbound).watchRoute()

@@ -29,7 +29,7 @@ export function DailyCountCard({ daily, isSharing }: DailyCountCardProps) {
         <Row gap={spacing.md}>
           <IconDisc icon={Sunrise} size={48} />
           <View style={styles.texts}>
-            <Text variant="title">You’re early</Text>
+            <Text variant="title">Quiet so far</Text>
             <Text color="textSecondary">
               {formatDrivers(driversToday)} today
             </Text>

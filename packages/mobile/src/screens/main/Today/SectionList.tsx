@@ -33,11 +33,7 @@ export function SectionList({ sections }: SectionListProps) {
           <ListRow
             key={section.offsetMi}
             title={formatRoad(section.road)}
-            subtitle={joinDetails(
-              formatExtent(section),
-              formatDrivers(section.drivers),
-              section.trend && TREND_LABELS[section.trend]
-            )}
+            subtitle={formatDetails(section)}
             leading={
               <View
                 style={[
@@ -46,11 +42,7 @@ export function SectionList({ sections }: SectionListProps) {
                 ]}
               />
             }
-            trailing={
-              <Text variant="headline" isNumeric>
-                {formatMph(section.mph)}
-              </Text>
-            }
+            trailing={<SectionSpeed section={section} />}
           />
         ))}
         {sections.length === 0 && (
@@ -64,6 +56,33 @@ export function SectionList({ sections }: SectionListProps) {
   );
 }
 
+interface SectionSpeedProps {
+  section: Section;
+}
+
+function SectionSpeed({ section: { mph, drivers } }: SectionSpeedProps) {
+  const color = mph === undefined ? 'textSecondary' : 'text';
+  return (
+    <View style={styles.speed}>
+      <Text variant="headline" color={color} isNumeric>
+        {formatMph(mph)}
+      </Text>
+      {drivers !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {formatDrivers(drivers)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function formatDetails(section: Section): string {
+  const { drivers, trend } = section;
+  return drivers === undefined
+    ? formatDrivers(drivers)
+    : joinDetails(formatExtent(section), trend && TREND_LABELS[trend]);
+}
+
 /** "Elliot Rd to US 60" or "At Elliot Rd" */
 function formatExtent({ fromStreet, toStreet }: Section): string | undefined {
   if (fromStreet && toStreet && fromStreet !== toStreet) {
@@ -75,4 +94,5 @@ function formatExtent({ fromStreet, toStreet }: Section): string | undefined {
 
 const styles = StyleSheet.create({
   colorBar: { width: 6, alignSelf: 'stretch', borderRadius: radius.pill },
+  speed: { alignItems: 'flex-end' },
 });

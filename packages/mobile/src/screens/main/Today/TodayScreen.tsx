@@ -13,7 +13,10 @@ import {
 } from '../../../components';
 import { SavedRouteGate } from '../../../components/routes/SavedRouteGate';
 import { useUser } from '../../../context/AuthContext';
-import { useRouteChanges, useRouteCommunity } from '../../../hooks/useLiveData';
+import {
+  useRouteChanges,
+  useRouteCommunityDetails,
+} from '../../../hooks/useLiveData';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
@@ -34,7 +37,7 @@ interface TodayContentProps {
 }
 
 function TodayContent({ route }: TodayContentProps) {
-  const community = useRouteCommunity(route.id);
+  const community = useRouteCommunityDetails(route.id);
   const { sharingEnabled } = useUser();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useRouteChanges([route], () => void community.refetch());
