@@ -23,7 +23,7 @@ test('plan', async ({ page, phone, user }) => {
   await getButton(page, /Ray Rd/).click();
   await getButton(page, 'Choose end').click();
   await getButton(page, 'Choose on map').click();
-  await phone.pressMap({ lat: 33.35, lng: -111.894 });
+  await phone.pressMap({ lat: 33.364, lng: -111.909 });
   await expect(getButton(page, 'Use this spot')).toBeEnabled();
   await phone.takeScreenshots('place-on-map');
   await getButton(page, 'Use this spot').click();

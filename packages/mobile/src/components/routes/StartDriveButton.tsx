@@ -8,10 +8,12 @@ import { Button, type ButtonProps } from '../Button';
 
 interface StartDriveButtonProps extends Partial<ButtonProps> {
   route: Schemas['Route'];
+  hasIcon?: boolean;
 }
 
 export function StartDriveButton({
   route,
+  hasIcon = true,
   ...buttonProps
 }: StartDriveButtonProps) {
   const { startDrive, isStarting } = useStartDrive();
@@ -19,7 +21,7 @@ export function StartDriveButton({
   return (
     <Button
       label="Start drive"
-      icon={Navigation}
+      icon={hasIcon ? Navigation : undefined}
       isDisabled={isDenied}
       isLoading={isStarting}
       onPress={() => startDrive(route)}

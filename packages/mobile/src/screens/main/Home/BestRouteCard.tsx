@@ -12,6 +12,7 @@ import {
   type Recommendation,
   recommendRoute,
 } from '../../../helpers/recommendation';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useRouteIncidents } from '../../../hooks/useLiveData';
 import { useNow } from '../../../hooks/useNow';
@@ -47,6 +48,7 @@ function RecommendationCard({ recommendation }: RecommendationCardProps) {
   const isOffline = useIsOffline();
   const { best, usual, hasAlternates } = recommendation;
   const { groupId } = best;
+  const isCrowded = useIsNarrowScreen() && hasAlternates;
   const group = useRouteGroups().data?.find(({ id }) => id === groupId);
   const { headline, detail } = describeRecommendation(
     recommendation,
@@ -84,10 +86,11 @@ function RecommendationCard({ recommendation }: RecommendationCardProps) {
             {...buttonProps}
             label="Listen"
             icon={Radio}
+            isIconOnly={isCrowded}
             onPress={() =>
               navigation.navigate('AudioReport', { routeId: best.id })
             }
-            style={styles.action}
+            style={!isCrowded && styles.action}
           />
           {hasAlternates && groupId && (
             <Button

@@ -23,6 +23,7 @@ import { SavedRouteGate } from '../../../components/routes/SavedRouteGate';
 import { StartDriveButton } from '../../../components/routes/StartDriveButton';
 import { formatMiles, joinDetails } from '../../../helpers/format';
 import { decodePolyline, measureLine } from '../../../helpers/polyline';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useRouteIncidents } from '../../../hooks/useLiveData';
 import { useLiveRoutes } from '../../../hooks/useLiveRoutes';
 import { useStackNavigation } from '../../../navigation/stack';
@@ -61,6 +62,7 @@ function RouteDetail({ route }: RouteDetailProps) {
     () => measureLine(decodePolyline(route.geometry)),
     [route.geometry]
   );
+  const isNarrow = useIsNarrowScreen();
   const routeId = route.id;
 
   return (
@@ -98,7 +100,11 @@ function RouteDetail({ route }: RouteDetailProps) {
             onPress={() => navigation.navigate('Alternates', { routeId })}
             style={styles.secondaryAction}
           />
-          <StartDriveButton route={route} style={styles.primaryAction} />
+          <StartDriveButton
+            route={route}
+            hasIcon={!isNarrow}
+            style={styles.primaryAction}
+          />
         </Row>
       }
     >

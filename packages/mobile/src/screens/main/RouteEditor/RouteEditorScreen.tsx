@@ -36,7 +36,7 @@ const MODE_OPTIONS = [
 
 /** The heights in points of the sheet's parts. `frame` is its title and footer. */
 const HEIGHTS = {
-  frame: 176,
+  frame: 184,
   modeControl: 56,
   fields: 146,
   waypoint: 48,

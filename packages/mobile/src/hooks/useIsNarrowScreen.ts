@@ -1,0 +1,8 @@
+// Whether a row of three labeled buttons needs its shorter form.
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+const MIN_REGULAR_WIDTH = 370;
+
+export function useIsNarrowScreen(): boolean {
+  return useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+}
