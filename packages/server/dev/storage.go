@@ -4,9 +4,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/logging"
 
 	"covey.app/server/internal/config"
 	"covey.app/server/internal/database"
@@ -14,8 +17,15 @@ import (
 
 // prepareStorage creates and migrates the database. With shouldReset it starts from empty storage.
 func prepareStorage(ctx context.Context, storage config.Storage, shouldReset bool) error {
+	// go-redis would log each failed dial beside the error that is returned here.
+	logging.Disable()
+	redisClient, err := database.OpenRedis(ctx, storage.RedisURL)
+	if err != nil {
+		return fmt.Errorf("start Redis or set REDIS_URL: %w", err)
+	}
+	defer redisClient.Close()
 	if shouldReset {
-		if err := deleteRedisKeys(ctx, storage); err != nil {
+		if err := deleteRedisKeys(ctx, redisClient, storage.RedisPrefix); err != nil {
 			return err
 		}
 	}
@@ -38,7 +48,8 @@ func createDatabase(ctx context.Context, databaseURL string, shouldDrop bool) er
 	connectionConfig.Database = "postgres"
 	admin, err := pgx.ConnectConfig(ctx, connectionConfig)
 	if err != nil {
-		return fmt.Errorf("connect to PostgreSQL (start it, or set DATABASE_URL): %w", err)
+		// pgx reports one line per address that it tried.
+		return fmt.Errorf("start PostgreSQL or set DATABASE_URL: %s", strings.Join(strings.Fields(err.Error()), " "))
 	}
 	defer admin.Close(ctx)
 
@@ -59,13 +70,8 @@ func createDatabase(ctx context.Context, databaseURL string, shouldDrop bool) er
 	return nil
 }
 
-func deleteRedisKeys(ctx context.Context, storage config.Storage) error {
-	client, err := database.OpenRedis(ctx, storage.RedisURL)
-	if err != nil {
-		return err
-	}
-	defer client.Close()
-	for _, pattern := range []string{storage.RedisPrefix + ":*", "asynq:{" + storage.RedisPrefix + "}:*"} {
+func deleteRedisKeys(ctx context.Context, client *redis.Client, prefix string) error {
+	for _, pattern := range []string{prefix + ":*", "asynq:{" + prefix + "}:*"} {
 		keys, err := client.Keys(ctx, pattern).Result()
 		if err == nil && len(keys) > 0 {
 			err = client.Del(ctx, keys...).Err()

@@ -1,7 +1,7 @@
 // Saves changes to the signed-in user.
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
-import { useSession, useUser } from '../context/AuthContext';
+import { useSession } from '../context/AuthContext';
 import { useToast } from '../context/ToastContext';
 import { updateUser } from '../services/account';
 import { getErrorMessage } from '../services/apiError';
@@ -27,6 +27,12 @@ export function useUpdateUser() {
 
 /** Shows a change at once. When the save fails, the saved value returns with a toast. */
 export function useUserSettings() {
+  const { api, initialUser } = useSession();
+  // Another phone may have changed the settings since they were cached.
+  const { data: savedUser = initialUser } = useQuery({
+    ...getCurrentUserQuery(api),
+    refetchOnMount: 'always',
+  });
   const showToast = useToast();
   const { mutateAsync } = useUpdateUser();
   const pendingUpdates = useMutationState({
@@ -35,7 +41,7 @@ export function useUserSettings() {
   });
   const settings = pendingUpdates.reduce<Schemas['User']>(
     (user, update) => ({ ...user, ...update }),
-    useUser()
+    savedUser
   );
   const changeSettings = (update: Schemas['UserUpdate']) =>
     void mutateAsync(update).catch((error: unknown) =>
