@@ -123,6 +123,15 @@ describe('the saved cache', () => {
     ]);
   });
 
+  test('is refetched after a restart, however recent it is', async () => {
+    const { server, restart, ...session } = await signIn();
+    await session.queryClient.fetchQuery(getRoutesQuery(session.api));
+    await jest.advanceTimersByTimeAsync(5000);
+    server.reply('GET /routes', { items: [] });
+    const { queryClient, api } = await restart();
+    expect(await queryClient.fetchQuery(getRoutesQuery(api))).toEqual([]);
+  });
+
   test.each<[string, (json: string) => string]>([
     [
       'has another format version',

@@ -72,6 +72,8 @@ export async function persistQueryCache(
     ...options,
     maxAge: CACHE_LIFETIME_MS,
   }).catch(() => undefined);
+  // Saving is throttled, so the last changes before the app closed may be missing.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   return persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
