@@ -41,10 +41,7 @@ type Handlers struct {
 	TripHandlers
 	AdHandlers
 	ModerationHandlers
-	unimplementedOperations
 }
-
-type unimplementedOperations struct{ StrictServerInterface }
 
 // Dependencies are what the middleware in front of the handlers needs.
 type Dependencies struct {
