@@ -39,6 +39,8 @@ test('an ad goes from the operator’s map to the driver’s ear to the report',
     await getButton(page, 'Weekday mornings').click();
     await page.getByLabel('Business name').fill('Mesquite Coffee');
     await page.getByLabel('Audio script').fill('Cold brew is two dollars.');
+    await getButton(page, /^Listen · /).click();
+    await expect.poll(() => listSpokenAds(phone)).toHaveLength(1);
     await choosePicture(page, await getButton(page, 'Save').screenshot());
     await expect(getButton(page, 'Change picture')).toBeVisible();
     await getButton(page, 'Save').click();

@@ -33,8 +33,8 @@ export function explainAdChoice({
 }: Schemas['AdReason']): string {
   const details = {
     ahead: `is ahead on your route “${routeName}.”`,
-    usualRoute: `is on “${routeName},” which you often drive at this time of day.`,
+    usualRoute: `is on “${routeName},” a route you often drive at this time of day.`,
     savedRoute: `is on your route “${routeName}.”`,
   };
-  return `This business advertises on ${roadLabel}, and that road ${details[basis]}`;
+  return `This business advertises on ${roadLabel}, which ${details[basis]}`;
 }

@@ -1,7 +1,7 @@
 // The ad form: where, when, what, how often, and what it has achieved so far.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import {
   type FieldErrors,
@@ -28,6 +28,7 @@ import {
   buildFormValues,
 } from './adForm';
 import { ContentSection } from './ContentSection';
+import { IMAGE_UPLOAD_KEY } from './ImageField';
 import { LimitsSection } from './LimitsSection';
 import { ManageSection } from './ManageSection';
 import { PreviewSection } from './PreviewSection';
@@ -58,6 +59,7 @@ export function AdEditor({ ad }: AdEditorProps) {
   const { isDirty, isSubmitting } = formState;
   const targets = useController({ control, name: 'targets' });
   const title = useWatch({ control, name: 'title' });
+  const isUploading = useIsMutating({ mutationKey: IMAGE_UPLOAD_KEY }) > 0;
 
   usePreventRemove(!isFinished && (isDirty || isPickingTargets), ({ data }) => {
     if (isPickingTargets) return setIsPickingTargets(false);
@@ -111,6 +113,7 @@ export function AdEditor({ ad }: AdEditorProps) {
           <Button
             label="Save"
             variant="plain"
+            isDisabled={isUploading}
             isLoading={isSubmitting}
             onPress={() =>
               void form.handleSubmit(saveValues, announceFirstError)()

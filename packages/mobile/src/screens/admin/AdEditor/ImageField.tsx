@@ -14,6 +14,8 @@ import { getErrorMessage } from '../../../services/apiError';
 import { spacing } from '../../../theme';
 import type { AdFormValues } from './adForm';
 
+export const IMAGE_UPLOAD_KEY = ['adImageUpload'];
+
 export function ImageField() {
   const api = useApi();
   const { imagePicker } = usePlatform();
@@ -21,6 +23,7 @@ export function ImageField() {
     name: 'imageUrl',
   });
   const upload = useMutation({
+    mutationKey: IMAGE_UPLOAD_KEY,
     mutationFn: async () => {
       const image = await imagePicker.pickImage();
       if (image) field.onChange(await uploadAdImage(api, image.base64));
@@ -32,7 +35,8 @@ export function ImageField() {
         <AdArtwork imageUrl={field.value} />
         <Button
           label={field.value ? 'Change picture' : 'Add a picture'}
-          icon={ImagePlus}
+          icon={field.value ? undefined : ImagePlus}
+          size="compact"
           variant="secondary"
           isLoading={upload.isPending}
           onPress={() => upload.mutate()}
@@ -43,6 +47,7 @@ export function ImageField() {
             label="Remove picture"
             icon={Trash}
             isIconOnly
+            size="compact"
             variant="secondary"
             onPress={() => field.onChange('')}
           />

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   prompt: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 2 },
-  addButton: { marginRight: -10 },
+  addButton: { marginRight: -12 },
 });

@@ -182,6 +182,14 @@ export function AdTargetPicker({
           value={mode}
           onChange={selectMode}
         />
+        {circle && (
+          <SegmentedControl
+            label="Radius"
+            options={radiusOptions}
+            value={radiusText}
+            onChange={setRadiusText}
+          />
+        )}
         <View>
           <Text variant="headline" aria-live="polite">
             {getInstruction(mode, !!pin)}
@@ -194,14 +202,6 @@ export function AdTargetPicker({
         </View>
         {lookup.isError && (
           <FieldError message={getErrorMessage(lookup.error)} />
-        )}
-        {circle && (
-          <SegmentedControl
-            label="Radius"
-            options={radiusOptions}
-            value={radiusText}
-            onChange={setRadiusText}
-          />
         )}
         {targets.length > 0 && (
           <View>

@@ -16,7 +16,7 @@ import {
   TextField,
 } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
-import { formatMiles } from '../../../helpers/format';
+import { formatMiles, joinDetails } from '../../../helpers/format';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import {
   getAdRoadsQuery,
@@ -58,8 +58,10 @@ export function RoadSearch({ onSelect, onClose }: RoadSearchProps) {
           <ListRow
             key={index}
             title={item.label}
-            subtitle={`${item.crossStreets[0]?.name} to ${item.crossStreets.at(-1)?.name}`}
-            value={formatMiles(item.lengthMi)}
+            subtitle={joinDetails(
+              `${item.crossStreets[0]?.name} to ${item.crossStreets.at(-1)?.name}`,
+              formatMiles(item.lengthMi)
+            )}
             leading={
               <View style={styles.sign}>
                 {item.road.ref ? (

@@ -55,8 +55,9 @@ const useStyles = createStyles(colors => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 10,
+    gap: 3,
+    paddingLeft: 10,
+    paddingRight: spacing.sm,
     paddingVertical: 6,
     borderRadius: radius.card,
     backgroundColor: colors.actionTint,
