@@ -1,52 +1,63 @@
-// Generates the Go and TypeScript API code from the OpenAPI file.
+// Generates the Go and TypeScript API code from the OpenAPI file. With --check,
+// it fails when that changed a generated file.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { parse, stringify } from 'yaml';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import openapiTypeScript, {
+  astToString,
+  COMMENT_HEADER,
+} from 'openapi-typescript';
 
-interface Fragment {
-  paths?: object;
-  components?: { schemas?: object };
-}
+const SERVER_DIRECTORY = 'packages/server';
+const TYPESCRIPT_PATH = 'packages/mobile/src/services/api.gen.ts';
+const GENERATED_PATHS = [
+  `${SERVER_DIRECTORY}/internal/api/api.gen.go`,
+  `${SERVER_DIRECTORY}/internal/httpapi/server.gen.go`,
+  TYPESCRIPT_PATH,
+];
 
-const fragmentDirectory = 'packages/server/api/fragments';
-const readFragment = (name: string) =>
-  parse(readFileSync(`${fragmentDirectory}/${name}`, 'utf8')) as Fragment;
-
-const contract = readFragment('common.yaml');
-for (const name of readdirSync(fragmentDirectory)) {
-  const fragment = readFragment(name);
-  contract.paths = { ...contract.paths, ...fragment.paths };
-  contract.components = {
-    ...contract.components,
-    schemas: {
-      ...contract.components?.schemas,
-      ...fragment.components?.schemas,
-    },
-  };
-}
-writeFileSync('packages/server/api/openapi.yaml', stringify(contract));
-
-for (const config of ['models', 'server']) {
-  execFileSync(
-    'go',
-    [
-      'tool',
-      'oapi-codegen',
-      '-config',
-      `api/${config}.config.yaml`,
-      'api/openapi.yaml',
-    ],
-    { cwd: 'packages/server', stdio: 'inherit' }
+function readGeneratedFiles(): string[] {
+  return GENERATED_PATHS.map(path =>
+    existsSync(path) ? readFileSync(path, 'utf8') : ''
   );
 }
-execFileSync(
-  'npx',
-  [
-    'openapi-typescript',
-    'packages/server/api/openapi.yaml',
-    '--default-non-nullable=false',
-    '-o',
-    'packages/mobile/src/services/api.gen.ts',
-  ],
-  { stdio: ['ignore', 'ignore', 'inherit'] }
-);
+
+async function generateCode(): Promise<void> {
+  const previousContents = readGeneratedFiles();
+
+  for (const name of ['models', 'server']) {
+    execFileSync(
+      'go',
+      [
+        'tool',
+        'oapi-codegen',
+        '-config',
+        `api/${name}.config.yaml`,
+        'api/openapi.yaml',
+      ],
+      {
+        cwd: SERVER_DIRECTORY,
+        stdio: 'inherit',
+        env: { ...process.env, CGO_ENABLED: '0' },
+      }
+    );
+  }
+  const declarations = await openapiTypeScript(
+    pathToFileURL(`${SERVER_DIRECTORY}/api/openapi.yaml`),
+    { defaultNonNullable: false }
+  );
+  writeFileSync(TYPESCRIPT_PATH, COMMENT_HEADER + astToString(declarations));
+
+  const contents = readGeneratedFiles();
+  const changedPaths = GENERATED_PATHS.filter(
+    (_, index) => contents[index] !== previousContents[index]
+  );
+  if (process.argv.includes('--check') && changedPaths.length > 0) {
+    console.error(
+      `Generated files were out of date: ${changedPaths.join(', ')}`
+    );
+    process.exitCode = 1;
+  }
+}
+
+void generateCode();
