@@ -5,8 +5,11 @@ import type { Schemas } from '../../src/services/schemas';
 import type { Backend } from './Backend';
 import type { Car } from './Car';
 import type { Phone } from './Phone';
+import { HOME, WORK } from './places';
 import { getButton } from './routeSteps';
 import type { TestUser } from './TestUser';
+
+const LOOP_101_AT_UNIVERSITY = { lat: 33.417, lng: -111.8906 };
 
 export interface DriveFixtures {
   page: Page;
@@ -52,4 +55,33 @@ export async function skipAhead(
   await car.parkOn(route, offsetMi - 0.1);
   await car.setGpsAvailable(true);
   await car.driveTo(offsetMi);
+}
+
+/** Starts 1.5 miles before the alternate "Red Mountain" turns off, then jams the route. */
+export async function startDriveWithAdvice(
+  { page, phone, car, user }: DriveFixtures,
+  backend: Backend
+): Promise<void> {
+  const route = await user.createRoute();
+  const alternate = await user.createRoute({
+    name: 'Red Mountain',
+    points: [HOME, LOOP_101_AT_UNIVERSITY, WORK],
+    alternateOfRouteId: route.id,
+  });
+  await backend.setTraffic(route.segmentIds, 1);
+  await backend.setTraffic(alternate.segmentIds, 1);
+  const { items } = await user.call<Schemas['RouteSegmentList']>(
+    'GET',
+    `/routes/${route.id}/segments`
+  );
+  const ownSegments = items.filter(
+    ({ segmentId = '' }) => !alternate.segmentIds.includes(segmentId)
+  );
+  const divergenceMi = ownSegments[0]?.offsetMi ?? 0;
+  await startDrive({ page, phone, car, user }, route, divergenceMi - 1.5);
+  await backend.setTraffic(
+    ownSegments.flatMap(segment => segment.segmentId ?? []),
+    0.45
+  );
+  await expect(page.getByText(/^Save \d+ min/)).toBeVisible();
 }

@@ -141,6 +141,8 @@ export class AudioQueue {
       );
       if (ducking === 'failed') {
         this.yieldOutput();
+        // After a timeout the request can still succeed.
+        void settleWithTimeout(clock, audioPlayer.stopDucking());
         clock.setTimeout(() => void this.drain(), DUCKING_RETRY_DELAY_MS);
         break;
       }

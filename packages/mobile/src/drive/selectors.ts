@@ -2,8 +2,8 @@
 // renders again only when its pixels change.
 import { type RoundedDistance, roundDistance } from '../helpers/distance';
 import { roundMinutes } from '../helpers/format';
-import type { Point } from '../helpers/geometry';
-import { getBearingAtOffset, getPointAtOffset } from '../helpers/polyline';
+import { getBearingDeg, type Point } from '../helpers/geometry';
+import { getPointAtOffset } from '../helpers/polyline';
 import { describeDelay } from '../helpers/routeRanking';
 import { formatAge, MINUTE_MS } from '../helpers/time';
 import { hasAlerted, listAlertablePasses } from './alerts';
@@ -15,6 +15,8 @@ import type { DriveState, Incident, Road } from './types';
 /** The range of the top card and of the vertical strip. */
 export const LOOKAHEAD_MI = 5;
 const STRIP_STEP_MI = 0.05;
+/** The heading is taken over this distance each way, so short edges do not shake the map. */
+const HEADING_WINDOW_MI = 0.015;
 
 export interface UpcomingIncident {
   incident: Incident;
@@ -86,7 +88,8 @@ export function findRejoinPoint({ active, motion, progress }: DriveState) {
 export interface CarPosition {
   point: Point;
   headingDeg: number;
-  isOnFreeway: boolean;
+  /** On a freeway or off the route, where the map must show more. */
+  isZoomedOut: boolean;
   /** False while the position is a guess or out of date. */
   isLive: boolean;
 }
@@ -100,15 +103,18 @@ export function selectCarPosition(state: DriveState): CarPosition {
     return {
       point: { lat, lng },
       headingDeg: motion.lastHeadingDeg ?? 0,
-      isOnFreeway: false,
+      isZoomedOut: true,
       isLive,
     };
   }
   const roadClass = getSegmentAt(active, progress.offsetMi)?.road.roadClass;
   return {
     point: getPointAtOffset(active.line, progress.offsetMi),
-    headingDeg: getBearingAtOffset(active.line, progress.offsetMi),
-    isOnFreeway: roadClass === 'freeway' || roadClass === 'ramp',
+    headingDeg: getBearingDeg(
+      getPointAtOffset(active.line, progress.offsetMi - HEADING_WINDOW_MI),
+      getPointAtOffset(active.line, progress.offsetMi + HEADING_WINDOW_MI)
+    ),
+    isZoomedOut: roadClass === 'freeway' || roadClass === 'ramp',
     isLive,
   };
 }
@@ -117,13 +123,17 @@ export function selectSpeedMph({ motion }: DriveState): number | null {
   return motion.speedMph === null ? null : Math.round(motion.speedMph);
 }
 
-export function selectArrivalEstimate({ active, nowMs, progress }: DriveState) {
+export function selectArrivalEstimate(state: DriveState) {
+  const { active, nowMs, progress } = state;
   const remainingMi = Math.max(0, active.line.lengthMi - progress.offsetMi);
   const remainingMin = getRemainingMin(active, progress.offsetMi, nowMs);
   const usualMin =
     (active.route.typicalMin * remainingMi) / active.line.lengthMi;
   const arrivalMs = nowMs + remainingMin * MINUTE_MS;
   return {
+    hasArrived: isNearDestination(state),
+    /** Off the route the time to get back to it is unknown. */
+    isKnown: progress.status !== 'offRoute',
     remainingMin: roundMinutes(remainingMin),
     remainingMi: Math.round(remainingMi * 10) / 10,
     arrivalMs: Math.round(arrivalMs / MINUTE_MS) * MINUTE_MS,

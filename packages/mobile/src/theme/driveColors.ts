@@ -1,4 +1,4 @@
-// Colors of the Drive screen that are the same by day and by night.
+// Colors of the Drive screen and the traffic report that are the same by day and by night.
 
 export const driveColors = {
   routeCasing: '#12275A',
@@ -8,5 +8,7 @@ export const driveColors = {
   alertCardOverlay: 'rgba(255, 255, 255, 0.12)',
   alertCardAccent: '#7AB4FF',
   neutralDisc: '#5A5B61',
+  /** Ends in the last color of `reportGradient`. */
+  transcriptFade: ['rgba(11, 21, 48, 0)', '#0B1530'],
   warningDisc: '#B86E00',
 };

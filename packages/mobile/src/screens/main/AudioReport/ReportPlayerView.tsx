@@ -51,14 +51,8 @@ export function ReportPlayerView({ report, onReplay }: ReportPlayerViewProps) {
   const age = `${isOffline ? 'Offline · Last updated' : 'As of'} ${formatTime(report.asOfMs)}`;
   return (
     <>
-      <Text
-        variant="overline"
-        color="onReportSecondary"
-        style={styles.overline}
-      >
-        {joinDetails(route.name, age)}
-      </Text>
       <Transcript
+        heading={joinDetails(route.name, age)}
         sentences={sentences}
         activeIndex={index}
         onSelect={player.play}
@@ -129,11 +123,6 @@ export function ReportPlayerView({ report, onReplay }: ReportPlayerViewProps) {
 }
 
 const useStyles = createStyles(colors => ({
-  overline: {
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,

@@ -5,7 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReportSentence } from '../../../audio/roadConditions';
 import { Text, Touchable } from '../../../components';
+import { usePlatform } from '../../../context/PlatformContext';
 import { darkColors, radius, spacing } from '../../../theme';
+import { driveColors } from '../../../theme/driveColors';
 
 /** Leaves the end of the previous sentence visible over the active one. */
 const SCROLL_MARGIN = 112;
@@ -16,6 +18,7 @@ const SKELETON_PARAGRAPHS = [
 ] as const;
 
 interface TranscriptProps {
+  heading: string;
   sentences: readonly ReportSentence[];
   /** Past the last sentence, all are bright. */
   activeIndex: number;
@@ -23,10 +26,12 @@ interface TranscriptProps {
 }
 
 export function Transcript({
+  heading,
   sentences,
   activeIndex,
   onSelect,
 }: TranscriptProps) {
+  const { Gradient } = usePlatform();
   const scrollView = useRef<ScrollView>(null);
   const sentenceTops = useRef<number[]>([]);
   const isMotionReduced = useReducedMotion();
@@ -40,32 +45,42 @@ export function Transcript({
   }, [activeIndex, isMotionReduced]);
 
   return (
-    <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
-      {sentences.map(({ text }, index) => {
-        const isBright =
-          index === activeIndex || activeIndex === sentences.length;
-        return (
-          <Touchable
-            key={index}
-            aria-label={text}
-            aria-selected={index === activeIndex}
-            accessibilityHint="Plays from here"
-            onLayout={event =>
-              (sentenceTops.current[index] = event.nativeEvent.layout.y)
-            }
-            onPress={() => onSelect(index)}
-          >
-            <Text
-              variant="title"
-              color={isBright ? 'white' : 'onReportSecondary'}
-              style={[styles.sentence, !isBright && styles.dimmed]}
+    <View style={styles.container}>
+      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
+        <Text
+          variant="overline"
+          color="onReportSecondary"
+          style={styles.heading}
+        >
+          {heading}
+        </Text>
+        {sentences.map(({ text }, index) => {
+          const isBright =
+            index === activeIndex || activeIndex === sentences.length;
+          return (
+            <Touchable
+              key={index}
+              aria-label={text}
+              aria-selected={index === activeIndex}
+              accessibilityHint="Plays from here"
+              onLayout={event =>
+                (sentenceTops.current[index] = event.nativeEvent.layout.y)
+              }
+              onPress={() => onSelect(index)}
             >
-              {text}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+              <Text
+                variant="title"
+                color={isBright ? 'white' : 'onReportSecondary'}
+                style={[styles.sentence, !isBright && styles.dimmed]}
+              >
+                {text}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <Gradient colors={driveColors.transcriptFade} style={styles.fade} />
+    </View>
   );
 }
 
@@ -89,13 +104,19 @@ export function TranscriptSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: 20,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
+  container: { flex: 1 },
+  content: { gap: 20, padding: spacing.xl, paddingTop: spacing.lg },
+  heading: { marginBottom: -spacing.sm },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.xxl,
+    pointerEvents: 'none',
   },
   sentence: { fontSize: 25, lineHeight: 32 },
-  dimmed: { opacity: 0.78 },
+  dimmed: { opacity: 0.85 },
   skeleton: { paddingTop: 44, gap: spacing.xxl },
   skeletonParagraph: { gap: spacing.md },
   skeletonLine: {

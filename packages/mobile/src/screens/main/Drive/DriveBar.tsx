@@ -6,25 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { useDriveSession } from '../../../context/DriveContext';
-import { selectArrivalEstimate, selectIsMuted } from '../../../drive/selectors';
-import {
-  formatMiles,
-  formatMinutes,
-  joinDetails,
-} from '../../../helpers/format';
-import { formatTime } from '../../../helpers/time';
+import { selectIsMuted } from '../../../drive/selectors';
 import { useDriveSelector } from '../../../hooks/useDriveSelector';
 import {
   createStyles,
   radius,
   shadow,
   spacing,
-  toneColors,
   touchTarget,
 } from '../../../theme';
-
-/** The bar's height is fixed, so that the Report button above it never moves. */
-const BAR_FONT_SCALE = 1.15;
+import { ArrivalEstimate } from './ArrivalEstimate';
+import { BAR_FONT_SCALE } from './cardStyles';
 
 interface DriveBarProps {
   onEnd: () => void;
@@ -48,56 +40,6 @@ export function DriveBar({ onEnd }: DriveBarProps) {
         <ArrivalEstimate />
         <MuteButton />
       </Row>
-    </View>
-  );
-}
-
-function ArrivalEstimate() {
-  const styles = useStyles();
-  const estimate = useDriveSelector(selectArrivalEstimate);
-  if (!estimate) return <View style={styles.estimate} />;
-  const { delay } = estimate;
-  const duration = formatMinutes(estimate.remainingMin);
-  const details = joinDetails(
-    formatTime(estimate.arrivalMs),
-    formatMiles(estimate.remainingMi)
-  );
-  return (
-    <View
-      accessible
-      aria-label={`${duration} left, ${delay.label}, ${details}`}
-      style={styles.estimate}
-    >
-      <Row gap={6} style={styles.durationRow}>
-        <Text
-          variant="largeTitle"
-          color={toneColors[delay.tone].text}
-          isNumeric
-          allowFontScaling={false}
-          style={styles.duration}
-        >
-          {duration}
-        </Text>
-        {delay.tone !== 'success' && (
-          <Text
-            variant="bodyStrong"
-            color={toneColors[delay.tone].text}
-            isNumeric
-            allowFontScaling={false}
-          >
-            {delay.label.replace(' min', '')}
-          </Text>
-        )}
-      </Row>
-      <Text
-        color="textSecondary"
-        isNumeric
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={BAR_FONT_SCALE}
-      >
-        {details}
-      </Text>
     </View>
   );
 }
@@ -142,7 +84,4 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.fill,
   },
   mutedButton: { backgroundColor: colors.dangerTint },
-  estimate: { flex: 1, alignItems: 'center' },
-  durationRow: { alignItems: 'baseline' },
-  duration: { fontSize: 28, lineHeight: 32 },
 }));

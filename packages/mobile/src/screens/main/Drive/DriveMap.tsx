@@ -19,7 +19,7 @@ import { CarMarker } from './CarMarker';
 import { buildDriveLines, listAdvisedPoints } from './driveLines';
 
 /** Shows about two miles ahead on a freeway and one on a street. */
-const FREEWAY_ZOOM = 13.8;
+const WIDE_ZOOM = 13.8;
 const STREET_ZOOM = 14.8;
 /** The driven part grows in steps that the car's marker covers. */
 const DRIVEN_STEP_MI = 0.05;
@@ -65,7 +65,7 @@ export function DriveMap({
     mode: 'follow',
     center: car.point,
     headingDeg: car.headingDeg,
-    zoom: car.isOnFreeway ? FREEWAY_ZOOM : STREET_ZOOM,
+    zoom: car.isZoomedOut ? WIDE_ZOOM : STREET_ZOOM,
   };
   const carMarker = (
     <CarMarker isLive={car.isLive} hasArrow={!cameraOverride} />

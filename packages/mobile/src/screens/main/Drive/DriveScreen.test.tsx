@@ -27,6 +27,13 @@ async function startDrive(carPath = freeway) {
   api.reply('GET /roads/network', {
     coverage: { south: 33, west: -112.5, north: 34, east: -111.5 },
   });
+  api.reply('GET /routes/*/community', {
+    daily: { quarterHours: [] },
+    ahead: [{ offsetMi: 0, drivers: 7, mph: 14 }],
+    sections: [],
+    reports: [],
+    asOf: new Date(platform.clock.now()).toISOString(),
+  });
   const emitFixes = createFixSource(platform, carPath);
   const driveFor = (seconds: number, options?: DriveOptions) =>
     act(() => emitFixes(seconds, options));
@@ -93,6 +100,13 @@ describe('Drive', () => {
       [{ body: { vote: 'gone' } }]
     );
     expect(screen.queryByText('Still there?')).toBeNull();
+  });
+
+  it('shows the drivers ahead and their speed', async () => {
+    await startDrive();
+    expect(
+      await screen.findByText('7 drivers ahead · slowing to 14 mph')
+    ).toBeOnTheScreen();
   });
 
   it('locks the note when the car moves although its reported speed is 0', async () => {

@@ -36,7 +36,8 @@ export function LookaheadStrip() {
           </Text>
           <View style={styles.track}>
             <SegmentStrip runs={lookahead.runs} thickness={10} isVertical />
-            {lookahead.incidents.map(({ incident, share }) => (
+            {/* The nearest is drawn last, on top. */}
+            {[...lookahead.incidents].reverse().map(({ incident, share }) => (
               <View
                 key={incident.id}
                 style={[styles.incident, { bottom: `${share * 100}%` }]}

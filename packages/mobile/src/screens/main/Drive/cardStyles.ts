@@ -3,6 +3,8 @@ import { createStyles, radius, shadow, spacing } from '../../../theme';
 
 /** Larger text would push the cards over the car. */
 export const DRIVE_FONT_SCALE = 1.3;
+/** The bottom bar's height is fixed, so that the Report button above it never moves. */
+export const BAR_FONT_SCALE = 1.15;
 
 export const useCardStyles = createStyles(colors => {
   const card = {

@@ -30,6 +30,7 @@ import { describeTripTime } from './tripWording';
 
 /** A report goes on warning drivers after its trip has ended. */
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function TripSummaryScreen({
   navigation,
@@ -55,7 +56,10 @@ export function TripSummaryScreen({
     >
       <View>
         <Text variant="overline" color="textSecondary">
-          {joinDetails(summary.route.name, ending)}
+          {joinDetails(
+            summary.route.name,
+            ending.replaceAll(' ', NO_BREAK_SPACE)
+          )}
         </Text>
         <Text role="heading" variant="largeTitle">
           {describeTripTime(summary)}

@@ -55,7 +55,7 @@ export function describeRouteChoice({
   if (!bestAlternate) return null;
   const savingMin =
     roundMinutes(bestAlternate.estimateMin) - roundMinutes(actualMin);
-  const subtitle = `${bestAlternate.name} was estimated at ${formatMinutes(bestAlternate.estimateMin)} when you left`;
+  const subtitle = `${bestAlternate.name} would have taken about ${formatMinutes(bestAlternate.estimateMin)}`;
   if (Math.abs(savingMin) <= TIE_MARGIN_MIN)
     return { title: 'Either route would have done', subtitle };
   return {
