@@ -50,6 +50,15 @@ func PickSegment(network *roadgraph.Network, random *rand.Rand) *roadgraph.Segme
 	}
 }
 
+// PickPoint returns the middle of a random segment within radiusMi of center.
+func PickPoint(network *roadgraph.Network, random *rand.Rand, center geo.Point, radiusMi float64) geo.Point {
+	for {
+		if point := PickSegment(network, random).Midpoint(); geo.DistanceMi(point, center) <= radiusMi {
+			return point
+		}
+	}
+}
+
 // SimulateDrive returns one fix per second of a drive along path at free-flow
 // speed, with independent Gaussian noise of noiseM meters on each axis.
 func SimulateDrive(path roadgraph.Path, noiseM float64, random *rand.Rand) []mapmatch.Fix {
@@ -88,6 +97,10 @@ func RequireAlignable(t require.TestingT, network *roadgraph.Network, path roadg
 
 // ReportPercentile adds a percentile (0 to 100) of values to a benchmark's output.
 func ReportPercentile(b *testing.B, values []float64, percentile int, unit string) {
-	sorted := slices.Sorted(slices.Values(values))
-	b.ReportMetric(sorted[(len(sorted)-1)*percentile/100], fmt.Sprintf("p%d-%s", percentile, unit))
+	b.ReportMetric(GetPercentile(values, percentile), fmt.Sprintf("p%d-%s", percentile, unit))
+}
+
+// GetPercentile returns a percentile (0 to 100) of one or more values.
+func GetPercentile(values []float64, percentile int) float64 {
+	return slices.Sorted(slices.Values(values))[(len(values)-1)*percentile/100]
 }
