@@ -31,8 +31,10 @@ type App struct {
 	Redis   *redis.Client
 	Bus     *pubsub.Bus
 	Limiter *ratelimit.Limiter
-	Jobs    *jobs.Runner
-	Metrics *prometheus.Registry
+	// UserLimiter counts every request and socket handshake of a signed-in user.
+	UserLimiter *ratelimit.NodeLimiter
+	Jobs        *jobs.Runner
+	Metrics     *prometheus.Registry
 	// Router takes routes outside api/openapi.yaml until Start.
 	Router *fiber.App
 
@@ -60,16 +62,17 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 		return nil, errors.Join(err, database.Close(db))
 	}
 	a := &App{
-		Config:  settings,
-		Clock:   clock,
-		Logger:  logger,
-		DB:      db,
-		Redis:   redisClient,
-		Bus:     pubsub.NewBus(redisClient, settings.RedisPrefix, logger),
-		Limiter: ratelimit.NewLimiter(redisClient, settings.RedisPrefix, clock),
-		Jobs:    jobs.NewRunner(redisClient, settings.RedisPrefix, logger),
-		Metrics: prometheus.NewRegistry(),
-		Router:  httpapi.NewRouter(settings.TrustedProxies, logger),
+		Config:      settings,
+		Clock:       clock,
+		Logger:      logger,
+		DB:          db,
+		Redis:       redisClient,
+		Bus:         pubsub.NewBus(redisClient, settings.RedisPrefix, logger),
+		Limiter:     ratelimit.NewLimiter(redisClient, settings.RedisPrefix, clock),
+		UserLimiter: ratelimit.NewNodeLimiter(settings.UserRateLimitPerMinute, clock),
+		Jobs:        jobs.NewRunner(redisClient, settings.RedisPrefix, logger),
+		Metrics:     prometheus.NewRegistry(),
+		Router:      httpapi.NewRouter(settings.TrustedProxies, logger),
 	}
 	if err := a.wireFeatures(); err != nil {
 		return nil, errors.Join(err, a.Close())

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net"
 	"net/http"
+	"net/http/pprof"
 	"slices"
 	"strconv"
 	"sync"
@@ -17,6 +18,7 @@ import (
 
 	"covey.app/server/internal/database"
 	"covey.app/server/internal/httpapi"
+	"covey.app/server/internal/ratelimit"
 )
 
 const shutdownTimeout = 15 * time.Second
@@ -116,6 +118,8 @@ func (a *App) serveAPI() error {
 	err := httpapi.MountAPI(a.Router, &a.handlers, httpapi.Dependencies{
 		Accounts:               a.Accounts,
 		Limiter:                a.Limiter,
+		UserLimiter:            a.UserLimiter,
+		AddressLimiter:         ratelimit.NewNodeLimiter(a.Config.AddressRateLimitPerMinute, a.Clock),
 		Metrics:                a.Metrics,
 		AuthRateLimitPerMinute: a.Config.AuthRateLimitPerMinute,
 	})
@@ -153,7 +157,11 @@ func (a *App) serveMetrics() error {
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 		collectors.NewDBStatsCollector(pool, "covey"),
 	)
-	server := &http.Server{Handler: promhttp.HandlerFor(a.Metrics, promhttp.HandlerOpts{}), ReadHeaderTimeout: time.Minute}
+	routes := http.NewServeMux()
+	routes.Handle("/", promhttp.HandlerFor(a.Metrics, promhttp.HandlerOpts{}))
+	routes.HandleFunc("/debug/pprof/", pprof.Index)
+	routes.HandleFunc("/debug/pprof/profile", pprof.Profile)
+	server := &http.Server{Handler: routes, ReadHeaderTimeout: time.Minute}
 	go func() { _ = server.Serve(listener) }()
 	a.stopSteps = append(a.stopSteps, server.Shutdown)
 	return nil

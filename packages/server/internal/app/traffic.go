@@ -43,6 +43,7 @@ func (a *App) connectHub() {
 		Roads:                 a.Roads,
 		Routes:                a.Routes,
 		Traffic:               a.Traffic,
+		UserLimiter:           a.UserLimiter,
 		IsOfficialDataDelayed: a.Feeds.IsOfficialDataDelayed,
 		Clock:                 a.Clock,
 		Logger:                a.Logger,

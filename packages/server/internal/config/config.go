@@ -40,9 +40,11 @@ type Config struct {
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	JobsEnabled    bool       `env:"JOBS_ENABLED" envDefault:"true"`
 
-	TokenSecret            string `env:"TOKEN_SECRET,required,notEmpty"`
-	BcryptCost             int    `env:"BCRYPT_COST" envDefault:"10"`
-	AuthRateLimitPerMinute int    `env:"AUTH_RATE_LIMIT_PER_MINUTE" envDefault:"30"`
+	TokenSecret               string `env:"TOKEN_SECRET,required,notEmpty"`
+	BcryptCost                int    `env:"BCRYPT_COST" envDefault:"10"`
+	AuthRateLimitPerMinute    int    `env:"AUTH_RATE_LIMIT_PER_MINUTE" envDefault:"30"`
+	UserRateLimitPerMinute    int    `env:"USER_RATE_LIMIT_PER_MINUTE" envDefault:"1200"`
+	AddressRateLimitPerMinute int    `env:"ADDRESS_RATE_LIMIT_PER_MINUTE" envDefault:"12000"`
 
 	SMTP SMTP
 
@@ -104,6 +106,8 @@ func (c Config) validate() error {
 	require(c.BcryptCost >= bcrypt.MinCost && c.BcryptCost <= bcrypt.MaxCost,
 		"BCRYPT_COST must be from %d to %d, not %d", bcrypt.MinCost, bcrypt.MaxCost, c.BcryptCost)
 	require(c.AuthRateLimitPerMinute > 0, "AUTH_RATE_LIMIT_PER_MINUTE must be positive, not %d", c.AuthRateLimitPerMinute)
+	require(c.UserRateLimitPerMinute > 0, "USER_RATE_LIMIT_PER_MINUTE must be positive, not %d", c.UserRateLimitPerMinute)
+	require(c.AddressRateLimitPerMinute > 0, "ADDRESS_RATE_LIMIT_PER_MINUTE must be positive, not %d", c.AddressRateLimitPerMinute)
 	require(c.SMTP.Timeout > 0, "SMTP_TIMEOUT must be positive, not %s", c.SMTP.Timeout)
 	for _, proxy := range c.TrustedProxies {
 		_, addressError := netip.ParseAddr(proxy)

@@ -22,7 +22,7 @@ type identityKey struct{}
 
 var errWrongRole = apperror.Forbidden("forbidden", "Your account doesn’t have access to this.")
 
-// rateLimitedPaths are counted per client address. A refresh is not: its token cannot be
+// rateLimitedPaths have the strict limit per client address. A refresh has not: its token cannot be
 // guessed, and a mobile carrier puts many phones behind one address.
 var rateLimitedPaths = []string{"/auth/signup", "/auth/login", "/auth/magic", "/auth/magic/redeem"}
 
@@ -51,6 +51,9 @@ func newAuthorizationMiddleware(operations routers.Router, deps Dependencies) fi
 
 		requirements := *cmp.Or(route.Operation.Security, &route.Spec.Security)
 		if len(requirements) == 0 {
+			if err := deps.AddressLimiter.CountRequest(getClientNetwork(c)); err != nil {
+				return err
+			}
 			if len(c.Request().Body()) > MaxAnonymousBodyBytes {
 				return fiber.ErrRequestEntityTooLarge
 			}
@@ -58,6 +61,9 @@ func newAuthorizationMiddleware(operations routers.Router, deps Dependencies) fi
 		}
 		identity, err := deps.Accounts.Authenticate(c.Context(), getBearerToken(c))
 		if err != nil {
+			return err
+		}
+		if err := deps.UserLimiter.CountRequest(identity.User.ID.String()); err != nil {
 			return err
 		}
 		roles := requirements[0]["bearerAuth"]

@@ -45,10 +45,12 @@ type Handlers struct {
 
 // Dependencies are what the middleware in front of the handlers needs.
 type Dependencies struct {
-	Accounts               *account.Service
-	Limiter                *ratelimit.Limiter
-	Metrics                prometheus.Registerer
-	AuthRateLimitPerMinute int
+	Accounts *account.Service
+	Limiter  *ratelimit.Limiter
+	// UserLimiter counts the operations that need a token, and AddressLimiter the others.
+	UserLimiter, AddressLimiter *ratelimit.NodeLimiter
+	Metrics                     prometheus.Registerer
+	AuthRateLimitPerMinute      int
 }
 
 // NewRouter returns a Fiber app without routes. Routes added before MountAPI bypass its middleware.

@@ -1,4 +1,4 @@
-// Package ratelimit counts requests in fixed windows that all nodes share through Redis.
+// Package ratelimit counts requests in fixed windows. All nodes share a Limiter's through Redis.
 package ratelimit
 
 import (
@@ -49,7 +49,12 @@ func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) e
 	if requestCount.Val() <= int64(rule.Limit) {
 		return nil
 	}
-	retryAfter := now.Truncate(rule.Window).Add(rule.Window).Sub(now)
+	return newRefusal(rule.Window, now)
+}
+
+// newRefusal returns the error that asks for a retry in the next window.
+func newRefusal(window time.Duration, now time.Time) error {
+	retryAfter := now.Truncate(window).Add(window).Sub(now)
 	return apperror.RateLimited(CodeRateLimited, "Too many tries. "+describeDelay(retryAfter), retryAfter)
 }
 

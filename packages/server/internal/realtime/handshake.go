@@ -29,6 +29,9 @@ func (h *Hub) NewHandler() fiber.Handler {
 		if err != nil {
 			return err
 		}
+		if err := h.deps.UserLimiter.CountRequest(identity.User.ID.String()); err != nil {
+			return err
+		}
 		c.Locals(identityKey{}, identity)
 		return upgrade(c)
 	}

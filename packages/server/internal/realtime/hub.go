@@ -16,6 +16,7 @@ import (
 	"covey.app/server/internal/account"
 	"covey.app/server/internal/community"
 	"covey.app/server/internal/probe"
+	"covey.app/server/internal/ratelimit"
 	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/route"
 	"covey.app/server/internal/traffic"
@@ -33,6 +34,7 @@ type Dependencies struct {
 	Roads                 *roadgraph.Store
 	Routes                *route.Service
 	Traffic               *traffic.Service
+	UserLimiter           *ratelimit.NodeLimiter
 	IsOfficialDataDelayed func() bool
 	Clock                 clockwork.Clock
 	Logger                *slog.Logger

@@ -32,6 +32,10 @@ func waitUntilHealthy(t *testing.T, server *harness.Server) {
 func runDatabaseOutage(t *testing.T, server *harness.Server, action func()) {
 	restart := testenv.StopDatabase(t, server.App.Config.DatabaseURL)
 	action()
+	// A pooled connection is found to be dead only when it is used, and would fail a later request.
+	pool, err := server.App.DB.DB()
+	require.NoError(t, err)
+	testenv.WaitUntil(t, func() bool { return pool.PingContext(t.Context()) != nil && pool.Stats().OpenConnections == 0 })
 	restart()
 	waitUntilHealthy(t, server)
 }

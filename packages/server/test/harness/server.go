@@ -66,6 +66,7 @@ func StartOnNetwork(t testing.TB, network *roadgraph.Network, overrides ...Envir
 		"TOKEN_SECRET":               strings.Repeat("t", config.MinSecretLength),
 		"BCRYPT_COST":                "4",
 		"AUTH_RATE_LIMIT_PER_MINUTE": "1000",
+		"USER_RATE_LIMIT_PER_MINUTE": "1000000",
 		"SMTP_HOST":                  "127.0.0.1",
 		"SMTP_PORT":                  strconv.Itoa(sink.Port),
 		"SMTP_SECURITY":              "none",
