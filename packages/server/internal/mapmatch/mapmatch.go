@@ -83,7 +83,19 @@ func Rematch(network *roadgraph.Network, geometry []geo.Point) roadgraph.Path {
 		}
 		observations = append(observations, observation{point: end, isExact: true})
 	}
-	return matchObservations(network, observations)
+	if path := matchObservations(network, observations); len(path.Spans) > 0 {
+		return path
+	}
+	// Every point of a short geometry can match the same position on a road that crosses it.
+	return buildOffNetworkPath(geometry)
+}
+
+func buildOffNetworkPath(geometry []geo.Point) roadgraph.Path {
+	var builder roadgraph.PathBuilder
+	for _, point := range geometry {
+		builder.AddPoint(point)
+	}
+	return builder.Build()
 }
 
 func measureLengthMi(observations []observation) float64 {

@@ -196,6 +196,15 @@ func TestRematchDoesNotWeaveThroughSideStreetsWhereARoadIsGone(t *testing.T) {
 	assert.InDelta(t, 1, path.LengthMi(), 0.05)
 }
 
+func TestRematchKeepsAShortGeometryThatOnlyCrossesARoad(t *testing.T) {
+	network := roadgraphtest.NewGrid(t)
+
+	path := mapmatch.Rematch(network, []geo.Point{at(0.3, -0.011), at(0.3, 0.011)})
+
+	assert.InDelta(t, 0.022, path.LengthMi(), 0.002)
+	roadenv.RequireAlignable(t, network, path)
+}
+
 func TestRematchBoundsItsWorkForAnAbsurdGeometry(t *testing.T) {
 	geometry := slices.Repeat([]geo.Point{{Lat: -60, Lng: -170}, {Lat: 60, Lng: 0}}, 100)
 
