@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -17,6 +18,8 @@ import (
 )
 
 const (
+	minYear            = 1970
+	maxYear            = 9999
 	maxFieldErrorCount = 20
 	bodyField          = "body"
 
@@ -31,7 +34,13 @@ type fieldErrors map[string]string
 // newValidationMiddleware checks parameters and bodies against api/openapi.yaml.
 func newValidationMiddleware(operations routers.Router) fiber.Handler {
 	options := &fibermiddleware.Options{
-		Options: openapi3filter.Options{MultiError: true, AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+		Options: openapi3filter.Options{
+			MultiError:         true,
+			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{
+				openapi3.WithStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime)),
+			},
+		},
 		MultiErrorHandler: func(failures openapi3.MultiError) error {
 			fields := fieldErrors{}
 			fields.addValidationError("", failures)
@@ -59,6 +68,15 @@ func newValidationMiddleware(operations routers.Router) fiber.Handler {
 		}
 		return c.Next()
 	}
+}
+
+// validateDateTime refuses an instant that a reply could not encode: JSON times have four-digit years in UTC.
+func validateDateTime(text string) error {
+	instant, err := time.Parse(time.RFC3339, text)
+	if year := instant.UTC().Year(); err == nil && (year < minYear || year > maxYear) {
+		return fmt.Errorf("year %d is not from %d to %d", year, minYear, maxYear)
+	}
+	return err
 }
 
 func isString(value any) bool {

@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -55,6 +56,24 @@ func TestTextThatPostgreSQLRefusesIsAFieldError(t *testing.T) {
 		RequireFieldError("note")
 	driver.Get("/auth/magic/open?token=%00").RequireFieldError("token")
 	driver.Get("/auth/magic/open?token=%ff").RequireFieldError("token")
+}
+
+func TestTimeThatAReplyCannotEncodeIsAFieldError(t *testing.T) {
+	t.Parallel()
+	driver := harness.Start(t).CreateDriver()
+	routeID := driver.CreateRoute("Commute").ID
+	for _, startedAt := range []string{"9999-12-31T23:59:59-07:00", "0000-01-01T00:00:00+07:00", "2027-02-30T00:00:00Z"} {
+		driver.Put("/trips/"+uuid.NewString(), harness.Object{"routeId": routeID, "startedAt": startedAt}).RequireFieldError("startedAt")
+	}
+}
+
+func TestFieldNameInAnotherCaseDoesNotBypassValidation(t *testing.T) {
+	t.Parallel()
+	driver := harness.Start(t).CreateDriver()
+
+	actual := postCrashReport(driver, harness.Object{"Note": strings.Repeat("a", 1000)})
+
+	assert.Empty(t, actual.Incident.Note)
 }
 
 func TestMalformedBodiesAreRefused(t *testing.T) {
