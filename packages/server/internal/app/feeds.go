@@ -35,8 +35,9 @@ func (a *App) createFeedServices() error {
 func (a *App) connectFeedServices() {
 	jobs.RegisterFeedTasks(a.Jobs, a.Feeds)
 	a.OnStart(a.Feeds.Load)
-	if a.Config.AZ511URL == "" {
+	if a.Config.JobsEnabled && a.Config.AZ511URL == "" {
 		// No poll will end the incidents of a feed that the operator has turned off.
+		// A node without jobs cannot tell, since another node may poll the feed.
 		a.OnStart(func(ctx context.Context) error { return a.Incidents.SyncPublic(ctx, nil, a.Roads.Current().Version) })
 	}
 }

@@ -129,6 +129,20 @@ func TestDataIsNeverDelayedWithoutAFeed(t *testing.T) {
 	assert.False(t, f.App.Feeds.IsOfficialDataDelayed())
 }
 
+func TestOnlyANodeWithJobsEndsTheIncidentsOfAFeedThatItLacks(t *testing.T) {
+	f := startWithFeeds(t)
+	driver := f.CreateDriver()
+	f.feed.Events.SetRecords(f.newCommuteEvent("crashLlane", "Crash blocking the left lane"))
+	require.NoError(t, f.pollAfter(0))
+	storage := harness.Environment{"DATABASE_URL": f.App.Config.DatabaseURL, "REDIS_PREFIX": f.App.Config.RedisPrefix}
+
+	withoutJobs := harness.Start(t, storage)
+	assert.Len(t, listActiveIncidents(driver.OnNode(withoutJobs), ""), 1)
+
+	withJobs := harness.Start(t, storage, harness.Environment{"JOBS_ENABLED": "true"})
+	assert.Empty(t, listActiveIncidents(driver.OnNode(withJobs), ""))
+}
+
 func TestTwoNodesPollOncePerPeriod(t *testing.T) {
 	f := startWithFeeds(t)
 	nodes := []*harness.Server{f.Server, f.StartNode()}
