@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/plaintext"
 )
 
 // SignUp creates a driver and signs it in.
@@ -19,7 +20,7 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 	}
 	user := NewUser(email)
 	if request.DisplayName != nil {
-		user.DisplayName = collapseSpaces(*request.DisplayName)
+		user.DisplayName = plaintext.CollapseSpaces(*request.DisplayName)
 	}
 	if user.PasswordHash, err = s.HashPassword(request.Password); err != nil {
 		return api.Session{}, err

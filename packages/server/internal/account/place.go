@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/plaintext"
 )
 
 // ListPlaces returns a user's saved places, ordered by label.
@@ -18,12 +19,12 @@ func (s *Service) ListPlaces(ctx context.Context, userID uuid.UUID) ([]api.Place
 
 // SavePlace stores a place, replacing the user's place with the same label in any case.
 func (s *Service) SavePlace(ctx context.Context, userID uuid.UUID, input api.PlaceInput) (api.Place, error) {
-	place := api.Place{Label: collapseSpaces(input.Label), Lat: input.Lat, Lng: input.Lng}
+	place := api.Place{Label: plaintext.CollapseSpaces(input.Label), Lat: input.Lat, Lng: input.Lng}
 	if place.Label == "" {
 		return api.Place{}, errBlankPlaceLabel
 	}
 	if input.Address != nil {
-		place.Address = collapseSpaces(*input.Address)
+		place.Address = plaintext.CollapseSpaces(*input.Address)
 	}
 	err := s.deps.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := LockUser(tx, userID); err != nil {

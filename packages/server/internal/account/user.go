@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/plaintext"
 )
 
 // User is a row of the users table.
@@ -71,7 +72,7 @@ func (s *Service) FindUser(ctx context.Context, userID uuid.UUID) (User, error) 
 // UpdateUser changes the settings that are present in update.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.UserUpdate) (User, error) {
 	if update.DisplayName != nil {
-		update.DisplayName = new(collapseSpaces(*update.DisplayName))
+		update.DisplayName = new(plaintext.CollapseSpaces(*update.DisplayName))
 	}
 	// GORM skips the nil fields and writes the others, including false.
 	if err := s.deps.DB.WithContext(ctx).Table("users").Where("id = ?", userID).Updates(update).Error; err != nil {
@@ -132,5 +133,3 @@ func parseEmail(input string) (string, error) {
 	}
 	return email, nil
 }
-
-func collapseSpaces(text string) string { return strings.Join(strings.Fields(text), " ") }

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"covey.app/server/internal/geo"
+	"covey.app/server/internal/plaintext"
 )
 
 // Values of Organization, in lower case.
@@ -71,7 +72,7 @@ func decodeEvent(record json.RawMessage) (event, error) {
 	}
 
 	for _, text := range []*string{&e.Organization, &e.RoadwayName, &e.DirectionOfTravel, &e.Description, &e.LanesAffected, &e.EventType, &e.EventSubType} {
-		*text = strings.ToLower(strings.Join(strings.Fields(*text), " "))
+		*text = strings.ToLower(plaintext.CollapseSpaces(*text))
 	}
 	if location, _, isFound := strings.Cut(e.Description, " - accidentincident"); isFound {
 		// A city's RoadwayName can lack the route number with which its description starts.

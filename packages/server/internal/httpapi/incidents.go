@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"covey.app/server/internal/api"
-	"covey.app/server/internal/apperror"
 	"covey.app/server/internal/geo"
 	"covey.app/server/internal/incident"
 	"covey.app/server/internal/route"
@@ -25,9 +24,9 @@ func (h IncidentHandlers) CreateReport(ctx context.Context, request CreateReport
 func (h IncidentHandlers) ListIncidents(ctx context.Context, request ListIncidentsRequestObject) (ListIncidentsResponseObject, error) {
 	var bounds *geo.Bounds
 	if request.Params.Bbox != nil {
-		parsed, err := geo.ParseBounds(*request.Params.Bbox)
+		parsed, err := parseBbox(*request.Params.Bbox)
 		if err != nil {
-			return nil, apperror.InvalidField("bbox", "Give the area as west,south,east,north in degrees.")
+			return nil, err
 		}
 		bounds = &parsed
 	}

@@ -3,7 +3,6 @@ package incident
 import (
 	"context"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
 	"covey.app/server/internal/geo"
+	"covey.app/server/internal/plaintext"
 	"covey.app/server/internal/roadgraph"
 )
 
@@ -81,7 +81,7 @@ func describeReport(network *roadgraph.Network, input api.ReportInput) (*record,
 	}
 	r.setAnchors(createAnchors(positions, true))
 	if input.Note != nil {
-		r.Note = strings.Join(strings.Fields(*input.Note), " ")
+		r.Note = plaintext.CollapseSpaces(*input.Note)
 	}
 	return r, nil
 }

@@ -1,6 +1,7 @@
 package phoenix_test
 
 import (
+	"slices"
 	"sync"
 	"testing"
 
@@ -111,7 +112,10 @@ func TestMountainsAndAirportsHaveNoRoads(t *testing.T) {
 		"Sky Harbor":         {South: 33.428, North: 33.444, West: -112.027, East: -111.990},
 		"Gateway Airport":    {South: 33.294, North: 33.325, West: -111.680, East: -111.640},
 	} {
-		assert.Zero(t, len(getNetwork(t).FindInBounds(bounds)), name)
+		hasRoad := slices.ContainsFunc(getNetwork(t).Segments(), func(segment roadgraph.Segment) bool {
+			return bounds.Intersects(geo.NewBounds(segment.Geometry...))
+		})
+		assert.False(t, hasRoad, name)
 	}
 }
 

@@ -68,22 +68,6 @@ func (n *Network) Snap(point geo.Point, headingDeg *float64, radiusMi float64) (
 	return slices.MinFunc(positions, func(a, b Position) int { return cmp.Compare(computeCost(a), computeCost(b)) }), true
 }
 
-// FindInBounds returns the segments, in both directions, whose bounding box meets bounds.
-func (n *Network) FindInBounds(bounds geo.Bounds) []*Segment {
-	var segments []*Segment
-	for _, index := range n.grid.findSegments(bounds) {
-		segment := &n.segments[index]
-		if !bounds.Intersects(geo.NewBounds(segment.Geometry...)) {
-			continue
-		}
-		segments = append(segments, segment)
-		if segment.Reverse != NoSegment {
-			segments = append(segments, &n.segments[segment.Reverse])
-		}
-	}
-	return segments
-}
-
 // nearestRadiiMi are the radii that FindNearest tries in turn.
 var nearestRadiiMi = []float64{0.02, 0.1, 0.4, MaxRoadDistanceMi}
 
