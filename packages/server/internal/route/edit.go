@@ -53,7 +53,7 @@ func (s *Service) DeleteRoute(ctx context.Context, userID, routeID uuid.UUID) er
 		if err != nil {
 			return err
 		}
-		if err := trip.AnonymizeRouteTrips(tx, route.ID); err != nil {
+		if err := trip.AnonymizeRouteTrips(tx, userID, route.ID); err != nil {
 			return err
 		}
 		if err := tx.Delete(&route).Error; err != nil {

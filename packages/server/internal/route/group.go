@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/trip"
 )
 
 // routeGroup is a set of alternates. Each route names its own group.
@@ -118,7 +119,7 @@ func saveGroup(tx *gorm.DB, group *routeGroup, input api.RouteGroupInput) (err e
 		return result.Error
 	}
 	if int(result.RowsAffected) != len(input.RouteIds) {
-		return errRouteNotFound
+		return trip.ErrRouteNotFound
 	}
 	return deleteEmptyGroups(tx, group.UserID)
 }

@@ -83,6 +83,9 @@ func parsePath(network *roadgraph.Network, input api.RouteInput) (roadgraph.Path
 	if err != nil || geo.LengthMi(geometry) == 0 {
 		return roadgraph.Path{}, errInvalidGeometry
 	}
+	if geo.LengthMi(geometry) > MaxLengthMi {
+		return roadgraph.Path{}, errRouteTooLong
+	}
 	if !slices.ContainsFunc(geometry, network.Covers) {
 		return roadgraph.Path{}, roadgraph.ErrOutsideCoverage
 	}

@@ -75,7 +75,7 @@ func findRoute(db *gorm.DB, userID, routeID uuid.UUID) (Route, error) {
 	var route Route
 	err := db.Take(&route, "id = ? AND user_id = ?", routeID, userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Route{}, errRouteNotFound
+		return Route{}, trip.ErrRouteNotFound
 	}
 	return route, err
 }

@@ -78,7 +78,7 @@ func checkRouteOwner(db *gorm.DB, userID, routeID uuid.UUID) error {
 	var routeCount int64
 	err := db.Table("routes").Where("id = ? AND user_id = ?", routeID, userID).Count(&routeCount).Error
 	if err == nil && routeCount == 0 {
-		return errRouteNotFound
+		return ErrRouteNotFound
 	}
 	return err
 }

@@ -25,9 +25,11 @@ const (
 	MaxDuration = 24 * time.Hour
 )
 
+// ErrRouteNotFound reports a route that does not exist or is another user's. Package route returns it too.
+var ErrRouteNotFound = apperror.NotFound("route_not_found", "This route no longer exists.")
+
 var (
 	errTripNotFound    = apperror.NotFound("trip_not_found", "This trip no longer exists.")
-	errRouteNotFound   = apperror.NotFound("route_not_found", "This route no longer exists.")
 	errInvalidDuration = apperror.InvalidField("endedAt", "A trip ends after it starts, and within 24 hours.")
 )
 
@@ -95,8 +97,14 @@ func (s *Service) CloseIdleTrips(ctx context.Context) error {
 	return closeOpenTrips(s.db.WithContext(ctx).Where("last_active_at <= ?", s.clock.Now().Add(-IdleTimeout)))
 }
 
-// AnonymizeRouteTrips detaches a route's trips from the route and its user.
-func AnonymizeRouteTrips(tx *gorm.DB, routeID uuid.UUID) error {
+// AnonymizeRouteTrips detaches a route's trips from the route, its user and the user's reports.
+func AnonymizeRouteTrips(tx *gorm.DB, userID, routeID uuid.UUID) error {
+	err := tx.Exec(`
+		UPDATE incident_reports SET trip_id = NULL
+		WHERE user_id = ? AND trip_id IN (SELECT id FROM trips WHERE route_id = ?)`, userID, routeID).Error
+	if err != nil {
+		return err
+	}
 	return tx.Model(&Trip{}).Where("route_id = ?", routeID).Updates(map[string]any{"user_id": nil, "route_id": nil}).Error
 }
 

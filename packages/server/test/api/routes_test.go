@@ -126,6 +126,17 @@ func TestRouteOutsideCoverageIsRefused(t *testing.T) {
 	harness.Start(t).CreateDriver().Post("/routes", input).RequireProblem(http.StatusUnprocessableEntity, "outside_coverage")
 }
 
+func TestRouteOverTheLengthLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	start := geo.Point(harness.Downtown)
+	input := api.RouteInput{
+		Name: "North", Color: "#0761E0", Mode: api.RouteModeRecorded, SegmentIds: []string{},
+		Geometry: geo.EncodePolyline([]geo.Point{start, start.Translate(0, route.MaxLengthMi+1)}),
+	}
+
+	harness.Start(t).CreateDriver().Post("/routes", input).RequireProblem(http.StatusUnprocessableEntity, "route_too_long")
+}
+
 func TestRouteSegmentsCoverItsLength(t *testing.T) {
 	t.Parallel()
 	driver := harness.Start(t).CreateDriver()

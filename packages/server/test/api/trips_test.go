@@ -160,3 +160,17 @@ func TestDeletedRouteKeepsItsTripsAsAnonymousRecords(t *testing.T) {
 	require.NoError(t, server.App.DB.Table("trips").Where("user_id IS NULL AND route_id IS NULL").Count(&anonymousCount).Error)
 	require.EqualValues(t, 1, anonymousCount)
 }
+
+func TestReportDoesNotLinkAnAnonymousTripToItsUser(t *testing.T) {
+	t.Parallel()
+	server := harness.Start(t)
+	driver := server.CreateDriver()
+	saved := driver.CreateRoute("Commute")
+	postCrashReport(driver, harness.Object{"tripId": driver.StartTrip(saved).ID})
+
+	driver.Delete(getRoutePath(saved)).RequireStatus(http.StatusNoContent)
+
+	var unlinkedCount int64
+	require.NoError(t, server.App.DB.Table("incident_reports").Where("trip_id IS NULL").Count(&unlinkedCount).Error)
+	require.EqualValues(t, 1, unlinkedCount)
+}
