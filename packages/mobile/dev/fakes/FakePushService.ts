@@ -13,6 +13,7 @@ export class FakePushService implements PushService {
   permission: PermissionStatus = 'undetermined';
   /** What the user chooses when an undetermined permission is requested. */
   promptResult: PermissionStatus = 'granted';
+  isExactAlarmAllowed = true;
   openSettingsCount = 0;
   private readonly remindersById = new Map<string, ScheduledReminder>();
   private readonly messages = new Emitter<PushMessage>();
@@ -36,11 +37,6 @@ export class FakePushService implements PushService {
     return Promise.resolve();
   }
 
-  cancel(reminderId: string): Promise<void> {
-    this.remindersById.delete(reminderId);
-    return Promise.resolve();
-  }
-
   cancelAll(): Promise<void> {
     this.remindersById.clear();
     return Promise.resolve();
@@ -60,6 +56,14 @@ export class FakePushService implements PushService {
   openSettings(): Promise<void> {
     this.openSettingsCount++;
     return Promise.resolve();
+  }
+
+  canScheduleExactly(): Promise<boolean> {
+    return Promise.resolve(this.isExactAlarmAllowed);
+  }
+
+  openExactAlarmSettings(): Promise<void> {
+    return this.openSettings();
   }
 
   /** Acts as a tap on a reminder. */

@@ -1,13 +1,14 @@
 // Keeps the phone's scheduled notifications equal to the user's reminders, and
 // opens the right screen when one is tapped.
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useApi, useSession, useUser } from '../context/AuthContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useToast } from '../context/ToastContext';
 import { buildNotifications } from '../helpers/reminderSchedule';
 import { listAlternates } from '../helpers/routeRanking';
+import { createSerialExecutor } from '../helpers/serialExecutor';
 import { useStackNavigation } from '../navigation/stack';
 import { getRoutesQuery } from '../services/routes';
 import type { Schemas } from '../services/schemas';
@@ -31,7 +32,7 @@ function useReminderScheduling(): void {
     ...getRoutesQuery(useApi()),
     select: selectRouteNames,
   }).data;
-  const lastRunRef = useRef(Promise.resolve());
+  const [runSerially] = useState(createSerialExecutor);
 
   useEffect(() => {
     if (!reminders || !routeNames) return;
@@ -52,11 +53,9 @@ function useReminderScheduling(): void {
     };
     // Runs are serialized, so that an older one cannot add to a newer schedule.
     const enqueueRun = () => {
-      lastRunRef.current = lastRunRef.current
-        .then(replaceNotifications)
-        .catch(() =>
-          showToast('Your phone couldn’t set your reminders.', 'error')
-        );
+      runSerially(replaceNotifications).catch(() =>
+        showToast('Your phone couldn’t set your reminders.', 'error')
+      );
     };
 
     enqueueRun();
@@ -71,6 +70,7 @@ function useReminderScheduling(): void {
     appLifecycle,
     clock,
     push,
+    runSerially,
     showToast,
     userId,
     notificationsEnabled,

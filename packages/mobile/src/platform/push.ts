@@ -30,11 +30,14 @@ export interface PushService {
   register(token: string): Promise<void>;
   schedule(reminder: ScheduledReminder): Promise<void>;
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
-  cancel(reminderId: string): Promise<void>;
-  /** Cancels every pending reminder. */
+  /** Cancels every pending reminder and removes the displayed ones. */
   cancelAll(): Promise<void>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Opens the app's notification settings. */
   openSettings(): Promise<void>;
+  /** False when Android can deliver a reminder up to an hour late. */
+  canScheduleExactly(): Promise<boolean>;
+  /** Opens the "Alarms & reminders" setting, which Android 14 denies by default. */
+  openExactAlarmSettings(): Promise<void>;
 }

@@ -5,9 +5,15 @@ import { MAX_REMINDER_DELAY_MS, NativePushService } from './NativePushService';
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
   ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
   default: {
+    cancelAllNotifications: jest.fn(),
     cancelDisplayedNotification: jest.fn(),
+    createChannel: jest.fn(),
+    createTriggerNotification: jest.fn(),
     getInitialNotification: jest.fn(),
+    getNotificationSettings: () => Promise.resolve({ android: {} }),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
   },
@@ -73,4 +79,28 @@ it('keeps a reminder that is delivered on time', async () => {
   await emitEvent(EventType.DELIVERED);
 
   expect(library.cancelDisplayedNotification).not.toHaveBeenCalled();
+});
+
+it('cancels a reminder that was still being scheduled', async () => {
+  const { clock, push } = setUp();
+  const calls: string[] = [];
+  library.createTriggerNotification.mockImplementation(() => {
+    calls.push('create');
+    return Promise.resolve('reminder-1');
+  });
+  library.cancelAllNotifications.mockImplementation(() => {
+    calls.push('cancelAll');
+    return Promise.resolve();
+  });
+
+  void push.schedule({
+    id: 'reminder-1',
+    routeId: 'route-1',
+    title: 'Time to leave',
+    body: '',
+    fireAtMs: clock.now() + 1,
+  });
+  await push.cancelAll();
+
+  expect(calls).toEqual(['create', 'cancelAll']);
 });

@@ -20,6 +20,7 @@ import type {
   ScheduledReminder,
   Unsubscribe,
 } from '..';
+import { createSerialExecutor } from '../../helpers/serialExecutor';
 import { MINUTE_MS } from '../../helpers/time';
 import { Emitter } from '../Emitter';
 import { ANDROID_NOTIFICATION_STYLE } from './notificationStyle';
@@ -29,6 +30,8 @@ export const MAX_REMINDER_DELAY_MS = 30 * MINUTE_MS;
 
 export class NativePushService implements PushService {
   private readonly messages = new Emitter<PushMessage>();
+  /** Keeps a `schedule` call in progress from outliving a later `cancelAll`. */
+  private readonly runSerially = createSerialExecutor();
   private token: string | null = null;
   /** A tap can launch the app, and then waits for a token and a listener. */
   private pendingTap: Notification | null = null;
@@ -49,35 +52,8 @@ export class NativePushService implements PushService {
     return Promise.resolve();
   }
 
-  async schedule(reminder: ScheduledReminder): Promise<void> {
-    const { id, title, body, routeId, fireAtMs } = reminder;
-    const channelId = await notifee.createChannel({
-      id: 'reminders',
-      name: 'Departure reminders',
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
-    });
-    // Without the user's consent to exact alarms, Android drops such an alarm.
-    const { android } = await notifee.getNotificationSettings();
-    const type =
-      android.alarm === AndroidNotificationSetting.DISABLED
-        ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-        : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-    await notifee.createTriggerNotification(
-      {
-        id,
-        title,
-        body,
-        data: { routeId, token: this.token ?? '', fireAtMs: String(fireAtMs) },
-        android: { ...ANDROID_NOTIFICATION_STYLE, channelId },
-        ios: { sound: 'default' },
-      },
-      {
-        type: TriggerType.TIMESTAMP,
-        timestamp: fireAtMs,
-        alarmManager: { type },
-      }
-    );
+  schedule(reminder: ScheduledReminder): Promise<void> {
+    return this.runSerially(() => this.createTrigger(reminder));
   }
 
   onMessage(listener: (message: PushMessage) => void): Unsubscribe {
@@ -86,12 +62,9 @@ export class NativePushService implements PushService {
     return unsubscribe;
   }
 
-  cancel(reminderId: string): Promise<void> {
-    return notifee.cancelTriggerNotification(reminderId);
-  }
-
+  /** Notifee keeps the notification of the foreground service. */
   cancelAll(): Promise<void> {
-    return notifee.cancelTriggerNotifications();
+    return this.runSerially(() => notifee.cancelAllNotifications());
   }
 
   async getPermission(): Promise<PermissionStatus> {
@@ -108,6 +81,44 @@ export class NativePushService implements PushService {
     return Platform.OS === 'android'
       ? notifee.openNotificationSettings()
       : Linking.openSettings();
+  }
+
+  async canScheduleExactly(): Promise<boolean> {
+    const { android } = await notifee.getNotificationSettings();
+    return android.alarm !== AndroidNotificationSetting.DISABLED;
+  }
+
+  openExactAlarmSettings(): Promise<void> {
+    return notifee.openAlarmPermissionSettings();
+  }
+
+  private async createTrigger(reminder: ScheduledReminder): Promise<void> {
+    const { id, title, body, routeId, fireAtMs } = reminder;
+    const channelId = await notifee.createChannel({
+      id: 'reminders',
+      name: 'Departure reminders',
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    });
+    // Without the user's consent to exact alarms, Android drops such an alarm.
+    const type = (await this.canScheduleExactly())
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+    await notifee.createTriggerNotification(
+      {
+        id,
+        title,
+        body,
+        data: { routeId, token: this.token ?? '', fireAtMs: String(fireAtMs) },
+        android: { ...ANDROID_NOTIFICATION_STYLE, channelId },
+        ios: { sound: 'default' },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: fireAtMs,
+        alarmManager: { type },
+      }
+    );
   }
 
   private toPermission(settings: NotificationSettings): PermissionStatus {

@@ -11,6 +11,7 @@ import {
   SectionLabel,
   SwitchRow,
 } from '../../../components';
+import { ExactAlarmNotice } from '../../../components/ExactAlarmNotice';
 import { usePlatform } from '../../../context/PlatformContext';
 import { usePermission } from '../../../hooks/usePermission';
 import { useReminders } from '../../../hooks/useReminders';
@@ -58,6 +59,7 @@ export function NotificationsSection() {
           }}
         />
       )}
+      {settings.notificationsEnabled && !!reminderCount && <ExactAlarmNotice />}
     </>
   );
 }
