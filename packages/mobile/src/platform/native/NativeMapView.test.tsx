@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import type { MapCamera, MapViewProps } from '..';
 import { FOLLOW_DURATION_MS } from '../useCameraMove';
 import { NativeMapView } from './NativeMapView';
@@ -35,7 +36,10 @@ function setCamera(camera: MapCamera) {
   screen.rerender(<NativeMapView camera={camera} isDark={false} />);
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+});
 afterEach(() => jest.useRealTimers());
 
 it('stays where the user panned when an equal camera is rendered', () => {
@@ -61,6 +65,16 @@ it('turns gradually to the heading of a follow camera', () => {
   jest.advanceTimersByTime(FOLLOW_DURATION_MS / 2);
 
   expect(mockCommands.setCamera.mock.lastCall[0].heading).toBeCloseTo(40, -1);
+});
+
+it('follows without animation frames in the background', () => {
+  renderMap();
+  AppState.currentState = 'background';
+
+  setCamera({ mode: 'follow', center: CENTER, zoom: 12, headingDeg: 80 });
+  jest.advanceTimersByTime(FOLLOW_DURATION_MS);
+
+  expect(mockCommands.setCamera).toHaveBeenCalledTimes(1);
 });
 
 it('reports a press on the map with its position', () => {

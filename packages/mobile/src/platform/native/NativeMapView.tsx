@@ -1,7 +1,7 @@
 // The map through react-native-maps: Apple Maps on iOS, Google Maps on Android.
 
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, type MapPressEvent } from 'react-native-maps';
 import type { MapViewProps } from '..';
 import {
@@ -75,6 +75,10 @@ function NativeMap(props: MapViewProps & { size: MapSize }) {
     }
     if (!move.isFollowing) {
       return animateToPosition(move);
+    }
+    // In the background, iOS runs animation frames as timers without a delay.
+    if (AppState.currentState === 'background') {
+      return showPosition(move);
     }
     // animateCamera eases in and out, and ignores its duration on iOS.
     const from = shownPosition.current;
