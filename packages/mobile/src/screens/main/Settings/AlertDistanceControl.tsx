@@ -58,7 +58,8 @@ export function AlertDistanceControl({
           }
         />
         <Slider
-          aria-label="Alert distance in miles"
+          // The native slider ignores `aria-label`.
+          accessibilityLabel="Alert distance in miles"
           style={styles.slider}
           value={shownMi}
           minimumValue={MIN_ALERT_DISTANCE_MI}
