@@ -4,7 +4,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -92,6 +92,8 @@ export function MapSheetLayout({
         {...chromeProps}
         index={1}
         snapPoints={snapPoints}
+        // The keyboard pushes the sheet up to this limit.
+        topInset={insets.top}
         enableDynamicSizing={false}
         animateOnMount={false}
       >
@@ -106,16 +108,18 @@ export function MapSheetLayout({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <View
-        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[
-          styles.footer,
-          footer ? styles.filledFooter : undefined,
-          { paddingBottom: Math.max(insets.bottom, spacing.md) },
-        ]}
-      >
-        {footer}
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.footerLayer}>
+        <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            footer ? styles.filledFooter : undefined,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
+        >
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }
@@ -134,13 +138,11 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: 2 },
-  footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+  footerLayer: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
   },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   filledFooter: { paddingTop: spacing.md, backgroundColor: colors.sheet },
 }));
