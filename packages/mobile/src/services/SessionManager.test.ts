@@ -2,6 +2,7 @@ import { createFakePlatform, flushPromises } from '../../dev/fakes';
 import { FakeApi, TEST_TOKENS } from '../../test/FakeApi';
 import { buildRoute, buildUser } from '../../test/fixtures';
 import { ApiError } from './apiError';
+import { getCurrentUserQuery } from './currentUser';
 import { getRoutesQuery } from './routes';
 import { SessionManager } from './SessionManager';
 
@@ -121,6 +122,15 @@ describe('the saved cache', () => {
     expect(queryClient.getQueryData(getRoutesQuery(api).queryKey)).toEqual([
       buildRoute(),
     ]);
+  });
+
+  test('can be discarded without reverting the user to the sign-in', async () => {
+    const { api, queryClient, store, restart } = await signIn();
+    const expected = buildUser({ sharingEnabled: false });
+    queryClient.setQueryData(getCurrentUserQuery(api).queryKey, expected);
+    await jest.advanceTimersByTimeAsync(5000);
+    await store.removeItem('queries');
+    expect((await restart()).initialUser).toEqual(expected);
   });
 
   test('is refetched after a restart, however recent it is', async () => {

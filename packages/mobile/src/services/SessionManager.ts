@@ -1,5 +1,5 @@
 // Signs in and out, and builds the objects that live as long as one sign-in.
-import type { QueryClient } from '@tanstack/react-query';
+import { type QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import type { PlatformServices, Tokens, Unsubscribe } from '../platform';
 import { Emitter } from '../platform/Emitter';
@@ -79,6 +79,7 @@ export class SessionManager {
     const { queryKey } = getCurrentUserQuery(api);
     this.subscriptions = [
       await persistQueryCache(queryClient, store),
+      persistUser(api, queryClient, store),
       api.sessionExpirations.subscribe(() => void this.endSession(true)),
       api.permissionDenials.subscribe(
         () =>
@@ -123,4 +124,19 @@ export class SessionManager {
     this.state = state;
     this.changes.emit();
   }
+}
+
+/** Keeps the stored user current, because it outlives a discarded query cache. */
+function persistUser(
+  api: ApiClient,
+  queryClient: QueryClient,
+  store: UserStore
+): Unsubscribe {
+  return new QueryObserver(queryClient, {
+    ...getCurrentUserQuery(api),
+    enabled: false,
+    notifyOnChangeProps: ['data'],
+  }).subscribe(({ data: user }) => {
+    if (user) store.setJson(USER_KEY, user).catch(() => undefined);
+  });
 }
