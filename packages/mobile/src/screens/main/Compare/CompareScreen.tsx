@@ -1,11 +1,13 @@
 // The routes of a group side by side for a departure now, with the best marked.
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Radio from 'lucide-react-native/icons/radio';
 import Split from 'lucide-react-native/icons/split';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
   buildIncidentMarkers,
+  Button,
   EmptyState,
   IconButton,
   LocationDeniedNotice,
@@ -100,7 +102,22 @@ export function CompareScreen({
         />
       )}
       footer={
-        <StartDriveButton route={selected} label={`Drive ${selected.name}`} />
+        <Row>
+          <Button
+            label="Listen to the traffic report"
+            icon={Radio}
+            isIconOnly
+            variant="secondary"
+            onPress={() =>
+              navigation.navigate('AudioReport', { routeId: selected.id })
+            }
+          />
+          <StartDriveButton
+            route={selected}
+            label={`Drive ${selected.name}`}
+            style={styles.driveButton}
+          />
+        </Row>
       }
     >
       <Row>
@@ -139,5 +156,6 @@ export function CompareScreen({
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  driveButton: { flex: 1 },
   cards: { gap: spacing.sm },
 });
