@@ -11,7 +11,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useApi } from '../context/AuthContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useLiveData } from '../context/RealtimeContext';
-import type { Bounds } from '../helpers/geometry';
 import { getRouteCommunityQuery } from '../services/community';
 import {
   getAreaIncidentsQuery,
@@ -24,11 +23,7 @@ import {
 } from '../services/realtime/LiveQueryWatcher';
 import { watchRouteChanges } from '../services/realtime/routeChanges';
 import { getRoutesQuery } from '../services/routes';
-import {
-  getRouteSpeedsQuery,
-  getTrafficMapQuery,
-  type WatchedRoute,
-} from '../services/traffic';
+import { getRouteSpeedsQuery, type WatchedRoute } from '../services/traffic';
 
 export function useRouteSpeeds(route: WatchedRoute) {
   return useLiveQuery(getRouteSpeedsQuery(useApi(), route));
@@ -48,11 +43,7 @@ export function useRouteCommunityDetails(routeId: string) {
   );
 }
 
-export function useTrafficMap(bounds: Bounds, zoom: number) {
-  return useQuery(getTrafficMapQuery(useApi(), bounds, zoom));
-}
-
-/** `area` is the reply of `useTrafficMap`. The previous area's incidents show while it loads. */
+/** `area` is the traffic map's reply. The previous area's incidents show while it loads. */
 export function useRegionIncidents(area: WatchedArea | undefined) {
   const api = useApi();
   return useLiveQuery(area && getAreaIncidentsQuery(api, area), {

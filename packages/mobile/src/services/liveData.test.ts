@@ -1,6 +1,7 @@
 import { createFakePlatform, flushPromises } from '../../dev/fakes';
 import { FakeApi } from '../../test/FakeApi';
 import { buildIncident, buildRoute } from '../../test/fixtures';
+import { getRouteCommunityQuery } from './community';
 import { LiveData } from './liveData';
 import { createQueryClient } from './queryCache';
 import { POLL_INTERVAL_MS } from './realtime/LiveQueryWatcher';
@@ -43,7 +44,7 @@ async function startLiveData() {
   const { clock, socketServer: server } = platform;
   const listener = jest.fn<void, [unknown]>();
   const getLatest = () => listener.mock.lastCall?.[0];
-  return { api, clock, getLatest, listener, liveData, server };
+  return { api, client, clock, getLatest, listener, liveData, server };
 }
 
 /** Returns a function that sends the reply to the next request of `endpoint`. */
@@ -211,11 +212,12 @@ test('a second watcher gets the data at once, and the last one to stop unsubscri
 });
 
 test('a community update replaces only the parts that it carries', async () => {
-  const { api, getLatest, listener, liveData, server } = await startLiveData();
+  const { api, client, getLatest, listener, liveData, server } =
+    await startLiveData();
   const daily = { driversToday: 38, quarterHours: [] };
   const ahead = [{ offsetMi: 2, drivers: 7, mph: 14 }];
   api.reply('GET /routes/route-1/community', { daily, ahead: [] });
-  liveData.watchRouteCommunity(route.id, listener);
+  liveData.watch(getRouteCommunityQuery(client, route.id), listener);
   await flushPromises();
 
   server.push({ type: 'community_update', routeId: route.id, ahead });

@@ -3,7 +3,6 @@ import { hashKey, type QueryClient } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../platform';
 import type { ApiClient } from './ApiClient';
-import { getRouteCommunityQuery } from './community';
 import { getRouteIncidentsQuery } from './liveIncidents';
 import { type LiveQuery, LiveQueryWatcher } from './realtime/LiveQueryWatcher';
 import { RealtimeClient } from './realtime/RealtimeClient';
@@ -35,13 +34,6 @@ export class LiveData {
     listener: (incidents: Schemas['Incident'][]) => void
   ): Unsubscribe {
     return this.watch(getRouteIncidentsQuery(this.api, route), listener);
-  }
-
-  watchRouteCommunity(
-    routeId: string,
-    listener: (community: Schemas['RouteCommunity']) => void
-  ): Unsubscribe {
-    return this.watch(getRouteCommunityQuery(this.api, routeId), listener);
   }
 
   /**

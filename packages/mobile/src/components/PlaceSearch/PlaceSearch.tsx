@@ -3,11 +3,11 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal } from 'react-native';
 
 import type { Point } from '../../helpers/geometry';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../services/roads';
 import type { Schemas } from '../../services/schemas';
+import { FullScreenModal } from '../FullScreenModal';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { TextField } from '../TextField';
@@ -48,12 +48,7 @@ function OpenPlaceSearch({
   }
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={goBack}
-    >
+    <FullScreenModal onBack={goBack}>
       {isMapShown ? (
         <MapPointPicker
           title={title}
@@ -100,6 +95,6 @@ function OpenPlaceSearch({
           />
         </Screen>
       )}
-    </Modal>
+    </FullScreenModal>
   );
 }

@@ -4,12 +4,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, EmptyState } from '../../components';
 import { useAuth } from '../../context/AuthContext';
 import { usePlatform } from '../../context/PlatformContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import {
   MAGIC_LINK_LIFETIME_MINUTES,
   parseMagicLink,
@@ -72,6 +73,10 @@ function Redemption({ token, onClose }: RedemptionProps) {
     if (!isSignedIn) redeem();
   });
   useEffect(() => redeemIfSignedOut(), []);
+
+  useHardwareBack(onClose);
+  // The keyboard of the sign-in form would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function renderContent() {
     if (hasErrorCode(redemption.error, 'invalid_magic_link')) {

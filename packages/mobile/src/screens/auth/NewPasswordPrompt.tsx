@@ -1,8 +1,8 @@
 // Covers the app with the password form after a magic link that asks for one.
 import { type PropsWithChildren, useState } from 'react';
-import { Modal } from 'react-native';
 
 import { PasswordForm } from '../../components/account/PasswordForm';
+import { FullScreenModal } from '../../components/FullScreenModal';
 import { useSession } from '../../context/AuthContext';
 
 export function NewPasswordPrompt({ children }: PropsWithChildren) {
@@ -12,17 +12,13 @@ export function NewPasswordPrompt({ children }: PropsWithChildren) {
     <>
       {children}
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={close}
-        >
+        <FullScreenModal onBack={close}>
           <PasswordForm
             needsCurrentPassword={false}
             secondaryAction={{ label: 'Not now', onPress: close }}
             onClose={close}
           />
-        </Modal>
+        </FullScreenModal>
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { useLiveData } from '../../../context/RealtimeContext';
 import { DAY_MS, MINUTE_MS } from '../../../helpers/time';
 import { getRouteIncidentsQuery } from '../../../services/liveIncidents';
 import { getLiveQueryOptions } from '../../../services/realtime/LiveQueryWatcher';
+import { getRoadNetworkQuery } from '../../../services/roads';
 import { getRouteSegmentsQuery } from '../../../services/routes';
 import type { Schemas } from '../../../services/schemas';
 import { getRouteSpeedsQuery } from '../../../services/traffic';
@@ -25,6 +26,7 @@ export function useOfflinePrefetch(
 
   const prefetchRoutes = useEffectEvent(() => {
     const staleTime = PREFETCH_STALE_TIME_MS;
+    void queryClient.prefetchQuery({ ...getRoadNetworkQuery(api), staleTime });
     for (const route of routes ?? []) {
       void queryClient.prefetchQuery({
         ...getRouteSegmentsQuery(api, route),
