@@ -1,6 +1,5 @@
 // Queries that socket events keep current while their component is mounted.
 import {
-  hashKey,
   keepPreviousData,
   skipToken,
   useQuery,
@@ -19,6 +18,7 @@ import {
 } from '../services/liveIncidents';
 import {
   getLiveQueryOptions,
+  getWatchKey,
   type LiveQuery,
 } from '../services/realtime/LiveQueryWatcher';
 import { watchRouteChanges } from '../services/realtime/routeChanges';
@@ -84,7 +84,7 @@ function useLiveQuery<Data>(
 ) {
   const liveData = useLiveData();
   const startWatching = useEffectEvent(() => query && liveData.watch(query));
-  const watchKey = hashKey([query?.queryKey, query?.channels]);
+  const watchKey = query && getWatchKey(query);
   useEffect(() => startWatching(), [watchKey]);
   return useQuery<Data>({
     ...(query

@@ -211,6 +211,21 @@ test('a second watcher gets the data at once, and the last one to stop unsubscri
   expect([...server.channels]).toEqual([]);
 });
 
+test('an edited route receives the incidents of its new segments', async () => {
+  const { getLatest, listener, liveData, server } = await startLiveData();
+  liveData.watchRouteIncidents(route, () => undefined);
+  liveData.watchRouteIncidents(
+    { ...route, segmentIds: ['segment-3'] },
+    listener
+  );
+  await flushPromises();
+  const incident = buildIncident({ segmentIds: ['segment-3'] });
+
+  server.push({ type: 'incident_new', incident });
+
+  expect(getLatest()).toEqual([incident]);
+});
+
 test('a community update replaces only the parts that it carries', async () => {
   const { api, client, getLatest, listener, liveData, server } =
     await startLiveData();

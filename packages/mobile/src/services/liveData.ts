@@ -1,10 +1,14 @@
 // Live server data for screens and for code outside React, over one socket.
-import { hashKey, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../platform';
 import type { ApiClient } from './ApiClient';
 import { getRouteIncidentsQuery } from './liveIncidents';
-import { type LiveQuery, LiveQueryWatcher } from './realtime/LiveQueryWatcher';
+import {
+  getWatchKey,
+  type LiveQuery,
+  LiveQueryWatcher,
+} from './realtime/LiveQueryWatcher';
 import { RealtimeClient } from './realtime/RealtimeClient';
 import type { SocketPlatform } from './realtime/ReconnectingSocket';
 import type { Schemas } from './schemas';
@@ -46,7 +50,7 @@ export class LiveData {
   ): Unsubscribe {
     const { realtime, queryClient, watchers } = this;
     const { clock } = this.platform;
-    const key = hashKey([query.queryKey, query.channels]);
+    const key = getWatchKey(query);
     const watcher =
       (watchers.get(key) as LiveQueryWatcher<Data> | undefined) ??
       new LiveQueryWatcher(query, { realtime, queryClient, clock });

@@ -32,6 +32,7 @@ export function getRouteIncidentsQuery(
   return {
     queryKey: ['routeIncidents', route.id],
     channels: listIncidentChannels(route.regions),
+    filterKey: route.segmentIds,
     isAlwaysPolled: true,
     fetchSnapshot: () =>
       api.getItems('/incidents', { params: { routeId: route.id } }),

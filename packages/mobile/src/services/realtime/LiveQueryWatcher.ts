@@ -1,5 +1,6 @@
 // Keeps one cached REST reply current with socket events.
 import {
+  hashKey,
   type QueryClient,
   type QueryKey,
   type QueryMeta,
@@ -21,6 +22,8 @@ export const POLL_INTERVAL_MS = MINUTE_MS;
 export interface LiveQuery<Data> {
   queryKey: QueryKey;
   channels: readonly string[];
+  /** What else `applyEvent` depends on. A new value starts a new watcher. */
+  filterKey?: unknown;
   fetchSnapshot(): Promise<Data>;
   /** Receives every event of the socket. Returns `data` itself for no change. */
   applyEvent(data: Data, event: RealtimeEvent): Data;
@@ -33,6 +36,11 @@ export interface LiveQueryDependencies {
   realtime: RealtimeClient;
   queryClient: QueryClient;
   clock: Clock;
+}
+
+/** Queries with equal keys share one watcher. */
+export function getWatchKey(query: LiveQuery<unknown>): string {
+  return hashKey([query.queryKey, query.channels, query.filterKey]);
 }
 
 /** A reply can predate the events that arrive during its request, so they are applied to it. */
