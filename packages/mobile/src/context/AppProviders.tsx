@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { PlatformServices } from '../platform';
 import { AuthProvider } from './AuthContext';
-import { ConfirmProvider } from './ConfirmContext';
 import { LocationPermissionProvider } from './LocationPermissionContext';
 import { PlatformContext } from './PlatformContext';
 import { ThemeProvider } from './ThemeContext';
@@ -22,11 +21,9 @@ export function AppProviders({ platform, children }: AppProvidersProps) {
         <platform.SafeAreaProvider>
           <ThemeProvider>
             <ToastProvider>
-              <ConfirmProvider>
-                <LocationPermissionProvider>
-                  <AuthProvider>{children}</AuthProvider>
-                </LocationPermissionProvider>
-              </ConfirmProvider>
+              <LocationPermissionProvider>
+                <AuthProvider>{children}</AuthProvider>
+              </LocationPermissionProvider>
             </ToastProvider>
           </ThemeProvider>
         </platform.SafeAreaProvider>

@@ -7,6 +7,7 @@ import { NewPasswordPrompt } from '../screens/auth/NewPasswordPrompt';
 import type { UserSession } from '../services/SessionManager';
 import { AudioAdProvider } from './AudioAdProvider';
 import { SessionContext } from './AuthContext';
+import { ConfirmProvider } from './ConfirmContext';
 import { DriveProvider } from './DriveContext';
 import { RealtimeProvider } from './RealtimeContext';
 import { RecordingProvider } from './RecordingContext';
@@ -17,6 +18,7 @@ import { ReportProvider } from './ReportContext';
  * precede BottomSheetModalProvider, and a provider that renders one follows it.
  */
 const providers: ComponentType<PropsWithChildren>[] = [
+  ConfirmProvider,
   RealtimeProvider,
   RecordingProvider,
   DriveProvider,
