@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -15,6 +15,7 @@ import {
   Screen,
   TextField,
 } from '../../../components';
+import { FullScreenModal } from '../../../components/FullScreenModal';
 import { useApi } from '../../../context/AuthContext';
 import { formatMiles, joinDetails } from '../../../helpers/format';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -79,12 +80,7 @@ export function RoadSearch({ onSelect, onClose }: RoadSearchProps) {
   }
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={goBack}
-    >
+    <FullScreenModal onBack={goBack}>
       {road ? (
         <CrossStreetPicker
           road={road}
@@ -115,7 +111,7 @@ export function RoadSearch({ onSelect, onClose }: RoadSearchProps) {
           )}
         </Screen>
       )}
-    </Modal>
+    </FullScreenModal>
   );
 }
 
