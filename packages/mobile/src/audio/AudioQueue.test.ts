@@ -148,6 +148,17 @@ describe('AudioQueue ducking', () => {
     expect(speaker.spokenTexts).toEqual(['alert']);
   });
 
+  it('releases ducking that took effect without a reply', async () => {
+    const { audioPlayer, clock, enqueueText } = createQueue();
+    jest.spyOn(audioPlayer, 'startDucking').mockImplementationOnce(() => {
+      audioPlayer.isDucking = true;
+      return new Promise(() => undefined);
+    });
+    await enqueueText('ad', 'ad');
+    await clock.advanceAsync(AUDIO_CALL_TIMEOUT_MS);
+    expect(audioPlayer.isDucking).toBe(false);
+  });
+
   it('keeps the session open until the last holder releases it', () => {
     const { audioPlayer, queue } = createQueue();
     const releaseFirst = queue.holdSession();

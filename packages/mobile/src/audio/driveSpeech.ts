@@ -31,6 +31,10 @@ const NOTICES: Record<
     text: 'GPS signal lost. Alerts are paused until it returns.',
     isCurrent: state => state.gpsStatus === 'lost',
   },
+  backgroundRefused: {
+    text: 'Keep Covey on your screen. Alerts stop if you leave it.',
+    isCurrent: state => state.isBackgroundRefused,
+  },
   connectionLost: {
     text: 'Connection lost. You may miss new reports until it returns.',
     isCurrent: isConnectionLost,

@@ -42,6 +42,8 @@ export function ReportProvider({ children }: PropsWithChildren) {
     platform.haptics.trigger('success');
     const outcome = await queue.submit(report);
     showOutcome(outcome);
+    if (report.tripId && describeReportOutcome(outcome).isSuccess)
+      drive.dispatch({ type: 'reportSubmitted' });
     // In a drive, the queue follows the drive's own mute button.
     if (audioEnabled || drive.getState()) {
       audioQueue.announce(describeReportOutcome(outcome).speech);

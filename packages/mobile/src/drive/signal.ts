@@ -86,6 +86,20 @@ export function announceConnectionLoss(state: DriveState): Transition {
     : { state, effects: [] };
 }
 
+/** Announces a refusal once, until a later background session has started. */
+export function updateBackgroundStatus(
+  state: DriveState,
+  isBackgroundRefused: boolean
+): Transition {
+  const isNewRefusal = isBackgroundRefused && !state.isBackgroundRefused;
+  return {
+    state: { ...state, isBackgroundRefused },
+    effects: isNewRefusal
+      ? [{ type: 'notice', notice: 'backgroundRefused' }]
+      : [],
+  };
+}
+
 function announceOutage(
   state: DriveState,
   outage: Outage,

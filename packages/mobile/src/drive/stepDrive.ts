@@ -13,6 +13,7 @@ import { createProgress, trackProgress } from './progress';
 import {
   announceConnectionLoss,
   announceGpsLoss,
+  updateBackgroundStatus,
   updateGpsStatus,
 } from './signal';
 import { warnOfSlowdown } from './slowdowns';
@@ -57,6 +58,7 @@ export function createDriveState({ path, ...start }: DriveStart): DriveState {
     gpsStatus: 'acquiring',
     progress: createProgress(start.nowMs),
     disconnectedSinceMs: null,
+    isBackgroundRefused: false,
     outageAnnouncedAtMs: {},
     history: {
       alertedIncidentIds: [],
@@ -64,6 +66,7 @@ export function createDriveState({ path, ...start }: DriveStart): DriveState {
       warnedSegmentIds: [],
       advisedRouteIds: [],
       reportPoints: [],
+      reportCount: 0,
     },
     probeWindow: null,
     advice: null,
@@ -89,6 +92,8 @@ function applyRule(
 function applyEvent(state: DriveState, event: DriveEvent): Transition {
   if (event.type === 'fix') return receiveFix(state, event.fix);
   if (event.type === 'acceptAdvice') return acceptAdvice(state);
+  if (event.type === 'backgroundSession')
+    return updateBackgroundStatus(state, event.isRefused);
   return { state: storeEvent(state, event), effects: [] };
 }
 
@@ -105,7 +110,10 @@ function receiveFix(state: DriveState, fix: LocationFix): Transition {
 /** Applies the events that only change data. */
 function storeEvent(
   state: DriveState,
-  event: Exclude<DriveEvent, { type: 'fix' | 'acceptAdvice' }>
+  event: Exclude<
+    DriveEvent,
+    { type: 'fix' | 'acceptAdvice' | 'backgroundSession' }
+  >
 ): DriveState {
   switch (event.type) {
     case 'tick':
@@ -125,6 +133,8 @@ function storeEvent(
         ...state.alternates,
         createDriveRoute(event.path),
       ]);
+    case 'routeReplaced':
+      return replaceRoute(state, event.path);
     case 'connection':
       return {
         ...state,
@@ -140,11 +150,28 @@ function storeEvent(
       return { ...state, advice: null };
     case 'dismissPassPrompt':
       return { ...state, passPrompt: null };
+    case 'reportSubmitted': {
+      const reportCount = state.history.reportCount + 1;
+      return { ...state, history: { ...state.history, reportCount } };
+    }
     case 'reportCaptured': {
       const reportPoints = [...state.history.reportPoints, event.point];
       return { ...state, history: { ...state.history, reportPoints } };
     }
   }
+}
+
+function replaceRoute(state: DriveState, path: RoutePath): DriveState {
+  const isSameLine = path.route.geometry === state.active.route.geometry;
+  return {
+    ...setRoutes(state, createDriveRoute(path), []),
+    // Offsets along another line mean nothing until a fix has matched it.
+    progress: isSameLine
+      ? state.progress
+      : { ...state.progress, status: 'joining' },
+    probeWindow: null,
+    advice: null,
+  };
 }
 
 function updateRoute(

@@ -21,6 +21,7 @@ export interface TripSummary {
   hasArrived: boolean;
   isComplete: boolean;
   alertCount: number;
+  reportCount: number;
   hasSharedSpeed: boolean;
   /** As estimated at departure; only for a complete trip. */
   bestAlternate: RouteEstimate | undefined;
@@ -51,6 +52,7 @@ export function summarizeTrip(state: DriveState): TripSummary {
     hasArrived,
     isComplete,
     alertCount: state.history.alertedIncidentIds.length,
+    reportCount: state.history.reportCount,
     hasSharedSpeed:
       state.settings.sharingEnabled &&
       isComplete &&

@@ -126,6 +126,8 @@ export interface DriveHistory {
   advisedRouteIds: readonly string[];
   /** Where the driver tapped Report. */
   reportPoints: readonly Point[];
+  /** The reports that were sent or queued. */
+  reportCount: number;
 }
 
 export type RouteEstimate = Pick<
@@ -149,6 +151,8 @@ export interface DriveState {
   gpsStatus: GpsStatus;
   progress: Progress;
   disconnectedSinceMs: number | null;
+  /** The system will stop the fixes when the app leaves the foreground. */
+  isBackgroundRefused: boolean;
   /** When each outage was last announced. */
   outageAnnouncedAtMs: Partial<Record<Outage, number>>;
   history: DriveHistory;
@@ -158,7 +162,7 @@ export interface DriveState {
 }
 
 export type Outage = 'gpsLost' | 'connectionLost';
-export type Notice = Outage | 'offRoute' | 'backOnRoute';
+export type Notice = Outage | 'offRoute' | 'backOnRoute' | 'backgroundRefused';
 
 export type DriveInput =
   | { type: 'tick' }
@@ -171,13 +175,17 @@ export type DriveInput =
       asOfMs: number;
     }
   | { type: 'alternate'; path: RoutePath }
+  /** Drops the alternates and all live conditions, which are then sent again. */
+  | { type: 'routeReplaced'; path: RoutePath }
   | { type: 'connection'; isConnected: boolean }
+  | { type: 'backgroundSession'; isRefused: boolean }
   | { type: 'settings'; settings: DriveSettings }
   | { type: 'mute'; isMuted: boolean }
   | { type: 'acceptAdvice' }
   | { type: 'dismissAdvice' }
   | { type: 'dismissPassPrompt' }
-  | { type: 'reportCaptured'; point: Point };
+  | { type: 'reportCaptured'; point: Point }
+  | { type: 'reportSubmitted' };
 
 /** Every event carries the time, so each one advances the drive. */
 export type DriveEvent = DriveInput & { nowMs: number };

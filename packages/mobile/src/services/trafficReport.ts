@@ -13,11 +13,8 @@ import { locateIncidents } from '../drive/incidentPasses';
 import type { Route } from '../drive/types';
 import { listAlternates } from '../helpers/routeRanking';
 import { toEpochMs } from '../helpers/time';
-import {
-  type DriveServices,
-  getCachedUser,
-  loadRoutePath,
-} from './drive/driveInputs';
+import { type DriveServices, getCachedUser } from './drive/driveInputs';
+import { loadRoutePath } from './drive/routeInputs';
 import { getRouteIncidentsQuery } from './liveIncidents';
 import { TRANSIENT_QUERY } from './queryCache';
 import { getLiveQueryOptions } from './realtime/LiveQueryWatcher';

@@ -10,7 +10,7 @@ jest.mock('@notifee/react-native', () => ({
     createChannel: () => Promise.resolve('drive'),
     displayNotification: () => Promise.resolve(mockCalls.push('start')),
     registerForegroundService: jest.fn(),
-    requestPermission: jest.fn(),
+    requestPermission: jest.fn(() => Promise.resolve()),
     stopForegroundService: () => Promise.resolve(mockCalls.push('stop')),
   },
 }));

@@ -50,7 +50,7 @@ export class AndroidForegroundService implements ForegroundService {
     // follows the start, which is allowed only while the app is in front.
     if (this.hasPrompted) return;
     this.hasPrompted = true;
-    await notifee.requestPermission();
+    await notifee.requestPermission().catch(() => undefined);
   }
 
   stop(): Promise<void> {

@@ -2,14 +2,18 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { createFakePlatform } from '../../../dev/fakes';
 import { createFixSource, serveRoutes } from '../../../test/drive/driveServer';
-import { buildFreeway, buildIncident } from '../../../test/drive/testRoutes';
+import {
+  buildFreeway,
+  buildIncident,
+  buildPath,
+} from '../../../test/drive/testRoutes';
 import { FakeApi } from '../../../test/FakeApi';
 import { buildUser } from '../../../test/fixtures';
 import { AudioQueue } from '../../audio/AudioQueue';
 import { MAX_RESUME_GAP_MS } from '../../drive/snapshot';
 import { getCurrentUserQuery } from '../currentUser';
 import { LiveData } from '../liveData';
-import { getRouteSegmentsQuery } from '../routes';
+import { getRouteSegmentsQuery, getRoutesQuery } from '../routes';
 import type { Schemas } from '../schemas';
 import { UserStore } from '../UserStore';
 import { OUTBOX_RETRY_INTERVAL_MS } from '../Outbox';
@@ -81,6 +85,20 @@ describe('speech in a drive', () => {
     await app.driveFor(30);
     expect(app.speaker.spokenTexts).toEqual([
       'Crash ahead on I ten West at Baseline Road, in 1.8 miles.',
+    ]);
+  });
+
+  it('says once that the system refused the background session', async () => {
+    const app = await createApp();
+    jest
+      .spyOn(app.location, 'startBackgroundSession')
+      .mockRejectedValue(new Error('foreground service not allowed'));
+    await app.startDrive();
+    app.appLifecycle.setForeground(false);
+    app.appLifecycle.setForeground(true);
+    await app.driveFor(3);
+    expect(app.speaker.spokenTexts).toEqual([
+      expect.stringMatching(/^Keep Covey on your screen/),
     ]);
   });
 
@@ -272,5 +290,94 @@ describe('the life of a drive', () => {
         }),
       ],
     ]);
+  });
+});
+
+it('counts the reports of a trip without the server, through a restart', async () => {
+  const app = await startDrive();
+  app.getDrive().dispatch({ type: 'reportSubmitted' });
+  await app.restart();
+  const onEnd = jest.fn();
+  app.getDrive().endings.subscribe(onEnd);
+
+  app.getDrive().end();
+
+  expect(onEnd).toHaveBeenCalledWith(
+    expect.objectContaining({ reportCount: 1 })
+  );
+});
+
+describe('a route that changes during its drive', () => {
+  type App = Awaited<ReturnType<typeof createApp>>;
+  const updatedAt = '2027-01-12T15:00:00Z';
+
+  function cacheRoutes({ session }: App, routes: Schemas['Route'][]) {
+    session.queryClient.setQueryData(
+      getRoutesQuery(session.api).queryKey,
+      routes
+    );
+  }
+
+  it('alerts on the segments of a new road network', async () => {
+    const app = await startDrive();
+    await app.driveFor(5);
+    const segments = freeway.segments.map((segment, index) => ({
+      ...segment,
+      segmentId: `imported-${index}`,
+    }));
+    const segmentIds = segments.map(({ segmentId }) => segmentId);
+    app.fakeApi.reply('GET /routes/commute/segments', { items: segments });
+    cacheRoutes(app, [{ ...freeway.route, segmentIds, updatedAt }]);
+    await app.driveFor(2);
+
+    app.publishIncident(buildIncident({ ...freeway, segments }, 2));
+    await app.driveFor(2);
+
+    expect(app.speaker.spokenTexts).toEqual([expect.stringMatching(/^Crash/)]);
+  });
+
+  it('joins an edited path without repeating an alert', async () => {
+    const app = await startDrive();
+    app.publishIncident(buildIncident(freeway, 1.6));
+    await app.driveFor(5);
+    const edited = buildPath([{ to: [0, 20] }], { from: [0, -3] });
+    app.fakeApi.reply('GET /routes/commute/segments', {
+      items: edited.segments,
+    });
+
+    cacheRoutes(app, [{ ...edited.route, updatedAt }]);
+    await app.driveFor(5);
+
+    expect(app.getDrive().getState()?.progress.offsetMi).toBeCloseTo(3.2, 0);
+    expect(app.speaker.spokenTexts).toHaveLength(1);
+  });
+
+  it('stops offering a deleted alternate', async () => {
+    const app = await createApp();
+    const { route, segments } = buildPath([{ to: [1, 20] }], { id: 'other' });
+    app.fakeApi.reply('GET /routes/other/segments', { items: segments });
+    app.fakeApi.reply('GET /routes/other/speeds', {
+      items: [],
+      asOf: updatedAt,
+    });
+    cacheRoutes(app, [freeway.route, route]);
+    await app.startDrive();
+    expect(app.getDrive().getState()?.alternates).toHaveLength(1);
+
+    cacheRoutes(app, [freeway.route]);
+    await app.driveFor(1);
+
+    expect(app.getDrive().getState()?.alternates).toEqual([]);
+  });
+
+  it('keeps alerting after the route is deleted', async () => {
+    const app = await startDrive();
+    cacheRoutes(app, []);
+    await app.driveFor(2);
+
+    app.publishIncident(buildIncident(freeway, 2));
+    await app.driveFor(2);
+
+    expect(app.speaker.spokenTexts).toHaveLength(1);
   });
 });

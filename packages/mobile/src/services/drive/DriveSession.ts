@@ -25,11 +25,10 @@ import {
   type DriveServices,
   getCachedUser,
   getDriveSettings,
-  listCachedAlternates,
-  loadRoutePath,
 } from './driveInputs';
 import { createDriveOutbox, type DriveOutbox } from './driveOutbox';
 import { DriveRecorder } from './DriveRecorder';
+import { listCachedAlternates, loadRoutePath } from './routeInputs';
 
 export class DriveSession {
   /** A drive of an earlier run of the app continues. */
@@ -167,7 +166,12 @@ export class DriveSession {
     this.subscriptions = [
       this.audioQueue.holdSession(),
       this.services.platform.keepAwake.acquire(),
-      ...connectDriveInputs(this.services, state.active, this.dispatch),
+      ...connectDriveInputs(
+        this.services,
+        state.active,
+        () => this.state?.active.route.id,
+        this.dispatch
+      ),
     ];
   }
 

@@ -1,19 +1,15 @@
 // Connects everything that feeds a drive: fixes, ticks, live data and settings.
 import { QueryObserver } from '@tanstack/react-query';
 
-import { createRoutePath } from '../../drive/driveRoute';
-import type { DriveInput, Route, RoutePath } from '../../drive/types';
-import { listAlternates, sortByEstimate } from '../../helpers/routeRanking';
-import { SECOND_MS, toEpochMs } from '../../helpers/time';
+import type { RoutePath } from '../../drive/types';
+import { SECOND_MS } from '../../helpers/time';
 import type { PlatformServices, Unsubscribe } from '../../platform';
 import { getCurrentUserQuery } from '../currentUser';
 import type { LiveData } from '../liveData';
-import { getRouteSegmentsQuery, getRoutesQuery } from '../routes';
 import type { UserSession } from '../SessionManager';
+import { type Dispatch, watchRoutes } from './routeInputs';
 
 const TICK_INTERVAL_MS = SECOND_MS;
-/** The fastest alternates are watched; each costs subscriptions and requests. */
-export const MAX_WATCHED_ALTERNATE_COUNT = 5;
 const BACKGROUND_NOTIFICATION = {
   title: 'Drive in progress',
   body: 'Covey is watching the road ahead.',
@@ -25,31 +21,11 @@ export interface DriveServices {
   liveData: LiveData;
 }
 
-type Dispatch = (input: DriveInput) => void;
-
-/** Reads the segments from the cache, or fetches them. Rejects offline without them. */
-export async function loadRoutePath(
-  { api, queryClient }: UserSession,
-  route: Route
-) {
-  const segments = await queryClient.ensureQueryData(
-    getRouteSegmentsQuery(api, route)
-  );
-  return createRoutePath(route, segments);
-}
-
-export function listCachedAlternates(
-  { api, queryClient }: UserSession,
-  route: Route
-) {
-  const routes = queryClient.getQueryData(getRoutesQuery(api).queryKey) ?? [];
-  return sortByEstimate(listAlternates(route, routes));
-}
-
 /** Calls `dispatch` with every input of a drive until unsubscribed. */
 export function connectDriveInputs(
   services: DriveServices,
   { route }: RoutePath,
+  getActiveRouteId: () => string | undefined,
   dispatch: Dispatch
 ): Unsubscribe[] {
   const { platform, session, liveData } = services;
@@ -65,10 +41,7 @@ export function connectDriveInputs(
     ),
     watchLocation(platform, dispatch),
     watchSettings(session, dispatch),
-    watchConditions(liveData, route, dispatch),
-    ...listCachedAlternates(session, route)
-      .slice(0, MAX_WATCHED_ALTERNATE_COUNT)
-      .map(alternate => watchAlternate(services, alternate, dispatch)),
+    watchRoutes(services, route, getActiveRouteId, dispatch),
   ];
 }
 
@@ -83,7 +56,13 @@ function watchLocation(
     const isGranted = (await location.getPermission()) === 'granted';
     if (!isGranted || isStopped) return;
     stopFixes ??= location.watchFixes(fix => dispatch({ type: 'fix', fix }));
-    await location.startBackgroundSession(BACKGROUND_NOTIFICATION);
+    const isRefused = await location
+      .startBackgroundSession(BACKGROUND_NOTIFICATION)
+      .then(
+        () => false,
+        () => true
+      );
+    if (!isStopped) dispatch({ type: 'backgroundSession', isRefused });
   }
   // A refused background session is requested again on the next return.
   const start = () => void startIfPermitted().catch(() => undefined);
@@ -119,52 +98,4 @@ function watchSettings(session: UserSession, dispatch: Dispatch): Unsubscribe {
     audioEnabled = !audioEnabled;
     dispatch({ type: 'mute', isMuted: !audioEnabled });
   });
-}
-
-function watchConditions(
-  liveData: LiveData,
-  route: Route,
-  dispatch: Dispatch
-): Unsubscribe {
-  const routeId = route.id;
-  const stopSpeeds = liveData.watchRouteSpeeds(route, ({ items, asOf }) =>
-    dispatch({
-      type: 'speeds',
-      routeId,
-      speeds: items,
-      asOfMs: toEpochMs(asOf),
-    })
-  );
-  const stopIncidents = liveData.watchRouteIncidents(route, incidents =>
-    dispatch({ type: 'incidents', routeId, incidents })
-  );
-  return () => {
-    stopSpeeds();
-    stopIncidents();
-  };
-}
-
-/** Adds `route` as soon as its segments are known, which can be after a reconnect. */
-function watchAlternate(
-  { session, liveData }: DriveServices,
-  route: Route,
-  dispatch: Dispatch
-): Unsubscribe {
-  let stopConditions: Unsubscribe | undefined;
-  const observer = new QueryObserver(
-    session.queryClient,
-    getRouteSegmentsQuery(session.api, route)
-  );
-  function addAlternate() {
-    const segments = observer.getCurrentResult().data;
-    if (!segments || stopConditions) return;
-    dispatch({ type: 'alternate', path: createRoutePath(route, segments) });
-    stopConditions = watchConditions(liveData, route, dispatch);
-  }
-  const stopObserver = observer.subscribe(addAlternate);
-  addAlternate();
-  return () => {
-    stopObserver();
-    stopConditions?.();
-  };
 }

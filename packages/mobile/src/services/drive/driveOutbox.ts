@@ -22,9 +22,10 @@ export function createDriveOutbox(
     await saveTrip(api, request.id, request.input);
     if (request.input.endedAt) {
       void queryClient.invalidateQueries(getTripQuery(api, request.id));
-      // The trip can have changed the route's usual time.
-      void queryClient.invalidateQueries(getRoutesQuery(api));
     }
+    // An ended trip can change the route's usual time, and a running one must
+    // follow a route that the server has changed.
+    void queryClient.invalidateQueries(getRoutesQuery(api));
   }
   return new Outbox({ store, storageKey: 'driveOutbox', clock, send });
 }

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 
@@ -31,6 +32,7 @@ function selectStatus(state: DriveState) {
   const isTracking = progress.status === 'onRoute' && gpsStatus === 'ok';
   return {
     hasPrompt: advice !== null || passPrompt !== null,
+    isBackgroundRefused: state.isBackgroundRefused,
     isInTunnel: gpsStatus === 'tunnel',
     isConnectionLost: isConnectionLost(state),
     asOfMs: active.asOfMs,
@@ -51,6 +53,15 @@ function RouteStatusPill({ route }: { route: Route }) {
   const speeds = useRouteSpeeds(route).data;
   if (!status || status.hasPrompt) return null;
 
+  if (status.isBackgroundRefused) {
+    return (
+      <Pill
+        icon={Smartphone}
+        color="warning"
+        text="Keep Covey on screen for alerts"
+      />
+    );
+  }
   if (status.isInTunnel) {
     return (
       <Pill

@@ -17,7 +17,7 @@ import {
 import { HeardAds } from '../../../components/ads/HeardAds';
 import { useApi } from '../../../context/AuthContext';
 import { useDriveSession } from '../../../context/DriveContext';
-import { joinDetails, NO_VALUE } from '../../../helpers/format';
+import { joinDetails } from '../../../helpers/format';
 import { decodePolyline, measureLine } from '../../../helpers/polyline';
 import { formatTime, SECOND_MS } from '../../../helpers/time';
 import type { TripSummary } from '../../../drive/tripSummary';
@@ -45,7 +45,7 @@ export function TripSummaryScreen({
   if (!summary) return null;
 
   const { alertCount } = summary;
-  const reportCount = detail?.trip.reportsMade;
+  const reportCount = detail?.trip.reportsMade ?? summary.reportCount;
   const ending = `${summary.hasArrived ? 'Arrived' : 'Ended'} ${formatTime(summary.endedAtMs)}`;
   return (
     <MapSheetLayout
@@ -72,7 +72,7 @@ export function TripSummaryScreen({
           label={alertCount === 1 ? 'Alert' : 'Alerts'}
         />
         <StatBox
-          value={String(reportCount ?? NO_VALUE)}
+          value={String(reportCount)}
           label={reportCount === 1 ? 'Report' : 'Reports'}
         />
       </Row>
