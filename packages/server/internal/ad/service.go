@@ -10,13 +10,14 @@ import (
 
 	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/route"
+	"covey.app/server/internal/traffic"
 	"covey.app/server/internal/trip"
 )
 
 // ProgressSource tells where a sharing driver is, from the probes that the server already has.
 type ProgressSource interface {
-	// FindCurrentSegmentID returns "" when the user has sent no recent probe after since.
-	FindCurrentSegmentID(ctx context.Context, userID uuid.UUID, since time.Time) (string, error)
+	// FindLastProbe returns false when the user has sent no recent probe after since.
+	FindLastProbe(ctx context.Context, userID uuid.UUID, since time.Time) (traffic.Probe, bool, error)
 }
 
 // Service manages, serves and counts ads.

@@ -65,10 +65,12 @@ func (s *Service) rankDrive(ctx context.Context, user account.User, activeTrip t
 	if err != nil || !user.SharingEnabled {
 		return rankRoute(routeName, path), err
 	}
-	segmentID, err := s.progress.FindCurrentSegmentID(ctx, user.ID, activeTrip.StartedAt)
-	if err != nil || segmentID == "" {
+	probe, hasProbe, err := s.progress.FindLastProbe(ctx, user.ID, activeTrip.StartedAt)
+	if err != nil || !hasProbe {
 		return rankAhead(routeName, path, 0), err
 	}
+	// A probe from a residential street near either end of the route has no segment, and matches no span.
+	segmentID := probe.GetCurrentSegmentID()
 	index := slices.IndexFunc(path.Spans, func(span roadgraph.Span) bool { return span.Segment != nil && span.Segment.ID == segmentID })
 	if index < 0 || index == len(path.Spans)-1 {
 		return nil, nil

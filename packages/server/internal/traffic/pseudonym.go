@@ -51,16 +51,13 @@ func (s *Service) GetPseudonym(ctx context.Context, userID uuid.UUID) (Pseudonym
 	return Pseudonym(binary.BigEndian.Uint64(mac.Sum(nil))), nil
 }
 
-// FindCurrentSegmentID returns the segment where a user's newest probe ended,
-// or "" when the user has sent none in the last ProbeWindow or since the given time.
-func (s *Service) FindCurrentSegmentID(ctx context.Context, userID uuid.UUID, since time.Time) (string, error) {
+// FindLastProbe returns a user's newest probe, or false when the user has sent none in the last
+// ProbeWindow or since the given time.
+func (s *Service) FindLastProbe(ctx context.Context, userID uuid.UUID, since time.Time) (Probe, bool, error) {
 	driver, err := s.GetPseudonym(ctx, userID)
 	if err != nil {
-		return "", err
+		return Probe{}, false, err
 	}
 	probe, isFound := s.GetLastProbe(driver)
-	if !isFound || probe.RecordedAt.Before(since) {
-		return "", nil
-	}
-	return probe.GetCurrentSegmentID(), nil
+	return probe, isFound && !probe.RecordedAt.Before(since), nil
 }

@@ -60,12 +60,12 @@ func TestAdOnTheRouteDrivenAtThisHourComesFirst(t *testing.T) {
 }
 
 // startDriveAt starts a trip whose last probe ended on segmentID, and returns its ad query.
-func startDriveAt(t *testing.T, f adFixture, segmentID string) string {
+func startDriveAt(t *testing.T, f adFixture, segmentIDs ...string) string {
 	trip := f.driver.StartTrip(f.route)
 	f.Clock.Advance(3 * time.Minute)
 	pseudonym, err := f.App.Traffic.GetPseudonym(t.Context(), f.driver.User.ID)
 	require.NoError(t, err)
-	probe := traffic.Probe{Driver: pseudonym, SegmentIDs: []string{segmentID}, Mph: 40, RecordedAt: f.Clock.Now()}
+	probe := traffic.Probe{Driver: pseudonym, SegmentIDs: segmentIDs, Mph: 40, RecordedAt: f.Clock.Now()}
 	require.NoError(t, f.App.Traffic.StoreProbes(t.Context(), []traffic.Probe{probe}))
 	return bannerQuery + "&tripId=" + trip.ID.String()
 }
@@ -83,6 +83,13 @@ func TestDriveGetsOnlyTargetsAheadOfItsLastProbe(t *testing.T) {
 	}
 
 	require.Equal(t, []string{"Two miles", "Four miles", "Next block"}, actual)
+}
+
+func TestProbeWhoseSegmentsWereDiscardedDoesNotPutPassedTargetsAhead(t *testing.T) {
+	f := startAdFixture(t)
+	f.createAd(nil)
+
+	require.Nil(t, requestAd(f.driver, startDriveAt(t, f)))
 }
 
 func TestAdRankingIgnoresPositionWithSharingOff(t *testing.T) {
