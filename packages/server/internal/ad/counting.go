@@ -67,6 +67,11 @@ func (s *Service) RecordTap(ctx context.Context, userID, deliveryID uuid.UUID) e
 	return s.recordOnce(ctx, recordTapSQL, map[string]any{"id": deliveryID, "user_id": userID})
 }
 
+// DeleteOldImpressions deletes the impressions past ImpressionRetention. Reports keep their counts.
+func (s *Service) DeleteOldImpressions(ctx context.Context) error {
+	return s.db.WithContext(ctx).Exec("DELETE FROM ad_impressions WHERE at < ?", s.clock.Now().Add(-ImpressionRetention)).Error
+}
+
 // recordOnce runs a statement that changes a row only the first time. A repeat
 // succeeds when the impression named by the parameters id and user_id exists.
 func (s *Service) recordOnce(ctx context.Context, statement string, parameters map[string]any) error {

@@ -8,6 +8,7 @@ import (
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
 	"covey.app/server/internal/phoenixtime"
+	"covey.app/server/internal/plaintext"
 	"covey.app/server/internal/roadgraph"
 )
 
@@ -51,12 +52,12 @@ func (a *Ad) applyInput(input api.AdInput, network *roadgraph.Network) error {
 }
 
 func (a *Ad) applyCreative(input api.AdInput, fieldErrors map[string]string) {
-	a.Title = collapseSpaces(input.Title)
+	a.Title = plaintext.CollapseSpaces(input.Title)
 	if a.Title == "" {
 		fieldErrors["title"] = "Enter the business name."
 	}
-	a.OfferText = collapseSpaces(getValue(input.OfferText, ""))
-	a.AudioText = collapseSpaces(getValue(input.AudioText, ""))
+	a.OfferText = plaintext.CollapseSpaces(getValue(input.OfferText, ""))
+	a.AudioText = plaintext.CollapseSpaces(getValue(input.AudioText, ""))
 
 	var isValid bool
 	if a.ImageID, isValid = parseImageURL(getValue(input.ImageURL, "")); !isValid {
@@ -105,8 +106,6 @@ func normalizeLink(link string) (normalized string, isValid bool) {
 	isWeb := parsed.Scheme == "https" || parsed.Scheme == "http"
 	return parsed.String(), isWeb && parsed.User == nil && strings.Contains(parsed.Hostname(), ".")
 }
-
-func collapseSpaces(text string) string { return strings.Join(strings.Fields(text), " ") }
 
 func getValue[T any](optional *T, fallback T) T {
 	if optional == nil {

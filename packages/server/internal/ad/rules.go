@@ -18,6 +18,8 @@ const (
 	// MaxPendingDeliveries keeps one user from reserving other drivers' share
 	// of the daily limits.
 	MaxPendingDeliveries = 10
+	// ImpressionRetention is how long an impression, which names a user, a road and a time, is kept.
+	ImpressionRetention = 30 * 24 * time.Hour
 )
 
 // Ranking.

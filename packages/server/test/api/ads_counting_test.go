@@ -13,6 +13,7 @@ import (
 
 	"covey.app/server/internal/ad"
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/jobs"
 	"covey.app/server/test/harness"
 )
 
@@ -169,4 +170,20 @@ func TestTripListsOnlyTheAudioAdsHeardInIt(t *testing.T) {
 	require.Equal(t, heard.DeliveryID, actual[0].DeliveryID)
 	require.Equal(t, heard.Ad, actual[0].Ad)
 	require.Empty(t, harness.DecodeItems[api.SponsoredAd](f.createCommuter().Get(path)))
+}
+
+func TestImpressionIsDeletedAfterItsRetentionAndStaysInTheReport(t *testing.T) {
+	f := startAdFixture(t)
+	created := f.createAd(harness.Object{"endsAt": f.Clock.Now().Add(time.Hour)})
+	consumeAd(t, f.driver, bannerQuery)
+	countImpressionsAfter := func(delay time.Duration) (impressionCount int64) {
+		f.Clock.Advance(delay)
+		require.NoError(t, f.App.Jobs.RunTask(t.Context(), jobs.TaskDeleteOldAdImpressions))
+		require.NoError(t, f.App.DB.Table("ad_impressions").Count(&impressionCount).Error)
+		return impressionCount
+	}
+
+	require.EqualValues(t, 1, countImpressionsAfter(ad.ImpressionRetention))
+	require.Zero(t, countImpressionsAfter(time.Second))
+	require.Equal(t, 1, f.getReport(created).Total.BannerCount)
 }
