@@ -7,6 +7,7 @@ import (
 	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/roadsearch"
 	"covey.app/server/internal/routing"
+	"covey.app/server/internal/traffic"
 )
 
 type roadServices struct {
@@ -31,7 +32,7 @@ func (a *App) connectRoadServices() {
 		Routes:  a.Routes,
 		Limiter: a.Limiter,
 	}
-	a.Traffic.OnChange(func([]string) { a.Routing.Invalidate() })
+	a.Traffic.OnChange(func(traffic.Speeds, []string) { a.Routing.Invalidate() })
 	a.Incidents.OnClosuresChange(a.Routing.Invalidate)
 	a.OnStart(a.loadRoadNetwork)
 	a.RunInBackground(a.Routing.Run)

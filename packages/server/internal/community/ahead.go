@@ -58,24 +58,23 @@ func (s *Service) getPositions() positionIndex {
 // listDriversAhead counts the drivers other than viewer in the aheadWindowMi after each whole
 // mile of route. A driver is placed at the middle of their segment.
 func listDriversAhead(route countedRoute, positions positionIndex, viewer traffic.Pseudonym) []api.DriversAhead {
-	speedsByMile := make([][]float64, int(route.lengthMi)+1)
+	histograms := make([]speedHistogram, int(route.lengthMi)+1)
 	for _, span := range route.spans {
 		mile := int(span.offsetMi + span.lengthMi/2)
 		for _, position := range positions[span.segmentID] {
 			if position.driver != viewer {
-				speedsByMile[mile] = append(speedsByMile[mile], position.mph)
+				histograms[mile].addDriver(position.mph)
 			}
 		}
 	}
 	windows := []api.DriversAhead{}
-	var speeds []float64
-	for mile := range speedsByMile {
-		speeds = speeds[:0]
-		for _, mileSpeeds := range speedsByMile[mile:min(mile+aheadWindowMi, len(speedsByMile))] {
-			speeds = append(speeds, mileSpeeds...)
+	for mile := range histograms {
+		var window speedHistogram
+		for index := mile; index < min(mile+aheadWindowMi, len(histograms)); index++ {
+			window.addHistogram(&histograms[index])
 		}
-		if len(speeds) >= traffic.MinDriverCount {
-			windows = append(windows, api.DriversAhead{OffsetMi: mile, Drivers: len(speeds), Mph: roundMph(traffic.GetMedian(speeds))})
+		if window.driverCount >= traffic.MinDriverCount {
+			windows = append(windows, api.DriversAhead{OffsetMi: mile, Drivers: window.driverCount, Mph: window.getMedianMph()})
 		}
 	}
 	return windows

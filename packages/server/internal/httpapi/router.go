@@ -22,7 +22,8 @@ const (
 	// MaxAnonymousBodyBytes bounds the body of an operation that needs no token.
 	MaxAnonymousBodyBytes = 8 << 10
 
-	maxHeaderBytes = 16 << 10
+	// maxHeaderBytes is the size of the read buffer that every open socket keeps.
+	maxHeaderBytes = 8 << 10
 	requestTimeout = 30 * time.Second
 	readTimeout    = time.Minute
 	writeTimeout   = time.Minute

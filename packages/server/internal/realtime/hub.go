@@ -61,10 +61,10 @@ func NewHub(deps Dependencies) *Hub {
 		deps:              deps,
 		metrics:           newMetrics(deps.Metrics),
 		regions:           regionIndex{subscribers: map[string]map[*outbox]bool{}},
-		speedChanges:      speedChangeLog{revisions: map[string]uint64{}},
+		speedChanges:      speedChangeLog{changes: map[string]speedChange{}},
 		connectionsByUser: map[uuid.UUID][]*connection{},
 	}
-	deps.Traffic.OnChange(hub.speedChanges.record)
+	deps.Traffic.OnChange(hub.recordSpeedChanges)
 	deps.Accounts.OnSessionsRevoked(hub.closeSessions)
 	return hub
 }

@@ -7,6 +7,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"covey.app/server/internal/apperror"
+
+	"covey.app/server/internal/api"
 )
 
 func FuzzParseRequest(f *testing.F) {
@@ -80,13 +82,38 @@ func TestAnIncidentInTwoRegionsReachesEachSubscriberOnce(t *testing.T) {
 	assert.Len(t, second.takeAll(), 1)
 }
 
+func TestSpeedIsPushedOnlyWhenItDiffersEnoughFromTheLastPush(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		updates       []speedChange
+		expectedCount int
+	}{
+		"small change":         {[]speedChange{{mph: 58}}, 0},
+		"small changes add up": {[]speedChange{{mph: 58}, {mph: 56}}, 1},
+		"new color":            {[]speedChange{{mph: 59, color: api.TrafficColorYellow}}, 1},
+		"new source":           {[]speedChange{{mph: 60, source: api.SpeedSourceBlended}}, 1},
+	} {
+		t.Run(name, func(t *testing.T) {
+			log := speedChangeLog{changes: map[string]speedChange{}}
+			log.record(map[string]speedChange{"a": {mph: 60}})
+			since := log.getRevision()
+
+			for _, update := range testCase.updates {
+				log.record(map[string]speedChange{"a": update})
+			}
+
+			changed, _ := log.listChanges(map[string]channel{"first": {segmentIDs: []string{"a"}}}, since)
+			assert.Len(t, changed, testCase.expectedCount)
+		})
+	}
+}
+
 func TestSpeedChangesCoalescePerSubscribedSegment(t *testing.T) {
-	log := speedChangeLog{revisions: map[string]uint64{}}
+	log := speedChangeLog{changes: map[string]speedChange{}}
 	channels := map[string]channel{"first": {segmentIDs: []string{"a", "b"}}, "second": {segmentIDs: []string{"b", "c"}}}
-	log.record([]string{"a"})
+	log.record(map[string]speedChange{"a": {mph: 60}})
 	since := log.getRevision()
-	log.record([]string{"b", "unsubscribed"})
-	log.record([]string{"b", "c"})
+	log.record(map[string]speedChange{"b": {mph: 60}, "unsubscribed": {mph: 60}})
+	log.record(map[string]speedChange{"b": {mph: 30}, "c": {mph: 60}})
 
 	changed, revision := log.listChanges(channels, since)
 	changedAgain, _ := log.listChanges(channels, revision)

@@ -1,27 +1,59 @@
 package realtime
 
 import (
+	"math"
 	"slices"
 	"sync"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/traffic"
 )
+
+// minSpeedChangeRatio is the least relative change that is pushed while the color and the source
+// stay the same. Nearly every probe moves a median a little, so this saves most of a drive's data.
+const minSpeedChangeRatio = 0.05
+
+// speedChange is the last pushed state of a segment. A grey segment has no mph and no source.
+type speedChange struct {
+	mph      float64
+	source   api.SpeedSource
+	color    api.TrafficColor
+	revision uint64
+}
+
+func (c speedChange) differsFrom(previous speedChange) bool {
+	return c.color != previous.color || c.source != previous.source || math.Abs(c.mph-previous.mph) >= minSpeedChangeRatio*previous.mph
+}
 
 // speedChangeLog numbers the changes of speeds. A connection asks which of its segments changed
 // since its last update, so changes coalesce and the hub needs no index from segments to clients.
 type speedChangeLog struct {
 	mutex    sync.RWMutex
 	revision uint64
-	// revisions has the revision of each segment's last change.
-	revisions map[string]uint64
+	changes  map[string]speedChange
 }
 
-func (l *speedChangeLog) record(segmentIDs []string) {
+func (h *Hub) recordSpeedChanges(speeds traffic.Speeds, segmentIDs []string) {
+	network, changes := h.deps.Roads.Current(), make(map[string]speedChange, len(segmentIDs))
+	for _, segmentID := range segmentIDs {
+		if segment, isFound := network.FindSegment(segmentID); isFound {
+			speed, _ := speeds.Get(segmentID)
+			changes[segmentID] = speedChange{mph: speed.Mph, source: speed.Source, color: speeds.GetColor(segmentID, segment.FreeFlowMph)}
+		}
+	}
+	h.speedChanges.record(changes)
+}
+
+// record gives the next revision to those of changes that are large enough.
+func (l *speedChangeLog) record(changes map[string]speedChange) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	l.revision++
-	for _, segmentID := range segmentIDs {
-		l.revisions[segmentID] = l.revision
+	for segmentID, change := range changes {
+		if change.differsFrom(l.changes[segmentID]) {
+			change.revision = l.revision
+			l.changes[segmentID] = change
+		}
 	}
 }
 
@@ -40,7 +72,7 @@ func (l *speedChangeLog) listChanges(channels map[string]channel, since uint64) 
 	}
 	for _, channel := range channels {
 		for _, segmentID := range channel.segmentIDs {
-			if l.revisions[segmentID] > since {
+			if l.changes[segmentID].revision > since {
 				segmentIDs = append(segmentIDs, segmentID)
 			}
 		}

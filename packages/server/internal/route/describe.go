@@ -2,9 +2,11 @@ package route
 
 import (
 	"context"
+	"runtime"
 	"slices"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/region"
@@ -23,14 +25,18 @@ func (s *Service) DescribeRoutes(ctx context.Context, routes []Route) ([]api.Rou
 		return nil, err
 	}
 	descriptions := make([]api.Route, len(routes))
+	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
 	for index, route := range routes {
-		path, err := s.loadPath(ctx, &route)
-		if err != nil {
-			return nil, err
-		}
-		descriptions[index] = s.describeConditions(route, path, typicalMinByRouteID)
+		group.Go(func() error {
+			path, err := s.loadPath(ctx, &route)
+			if err == nil {
+				descriptions[index] = s.describeConditions(route, path, typicalMinByRouteID)
+			}
+			return err
+		})
 	}
-	return descriptions, nil
+	return descriptions, group.Wait()
 }
 
 // DescribeRoute is DescribeRoutes for one route.

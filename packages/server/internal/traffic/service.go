@@ -36,9 +36,12 @@ type Service struct {
 	queue        probeQueue
 	historyCache historyCache
 
-	listenerMutex   sync.RWMutex
-	changeListeners []func(segmentIDs []string)
-	probeWriters    []ProbeWriter
+	// recomputeMutex is held while changeListeners run, so that they see snapshots in order.
+	recomputeMutex  sync.Mutex
+	changeListeners []func(speeds Speeds, segmentIDs []string)
+
+	listenerMutex sync.RWMutex
+	probeWriters  []ProbeWriter
 }
 
 // NewService returns an empty engine. Call Load, then Run.
@@ -101,29 +104,42 @@ func (s *Service) GetSpeeds() Speeds {
 
 // recomputeStaleSpeeds keeps a read correct when Run is late.
 func (s *Service) recomputeStaleSpeeds() {
-	if s.clock.Since(s.engine.snapshot.Load().asOf) > maxSnapshotAge {
-		s.recomputeSpeeds()
+	if !s.isSnapshotStale() {
+		return
+	}
+	s.recomputeMutex.Lock()
+	defer s.recomputeMutex.Unlock()
+	// Of the reads that waited together, only the first recomputes.
+	if s.isSnapshotStale() {
+		s.recomputeSpeedsLocked()
 	}
 }
 
+func (s *Service) isSnapshotStale() bool {
+	return s.clock.Since(s.engine.snapshot.Load().asOf) > maxSnapshotAge
+}
+
 // OnChange registers a listener for the segments whose speed changed or aged out.
-// It is called concurrently, also from within GetSpeeds, and must not block.
-func (s *Service) OnChange(listener func(segmentIDs []string)) {
-	s.listenerMutex.Lock()
-	defer s.listenerMutex.Unlock()
+// It must not block or call the service.
+func (s *Service) OnChange(listener func(speeds Speeds, segmentIDs []string)) {
+	s.recomputeMutex.Lock()
+	defer s.recomputeMutex.Unlock()
 	s.changeListeners = append(s.changeListeners, listener)
 }
 
 func (s *Service) recomputeSpeeds() {
+	s.recomputeMutex.Lock()
+	defer s.recomputeMutex.Unlock()
+	s.recomputeSpeedsLocked()
+}
+
+func (s *Service) recomputeSpeedsLocked() {
 	changedSegmentIDs := s.engine.recomputeSpeeds(s.clock.Now())
 	if len(changedSegmentIDs) == 0 {
 		return
 	}
-	s.listenerMutex.RLock()
-	listeners := s.changeListeners
-	s.listenerMutex.RUnlock()
-	for _, listener := range listeners {
-		listener(changedSegmentIDs)
+	for _, listener := range s.changeListeners {
+		listener(*s.engine.snapshot.Load(), changedSegmentIDs)
 	}
 }
 
