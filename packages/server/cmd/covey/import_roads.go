@@ -87,17 +87,15 @@ func buildNetwork(ctx context.Context, command *cli.Command, bounds geo.Bounds) 
 	if err != nil {
 		return nil, errors.Join(err, readBar.Exit())
 	}
-	buildSpinner := newProgressBar(output, "Building the road graph", -1)
-	network, err := roadgraph.Build(source)
-	return network, errors.Join(err, buildSpinner.Finish())
+	fmt.Fprintln(output, "Building the road graph")
+	return roadgraph.Build(source)
 }
 
-// newProgressBar returns a spinner when byteCount is -1.
 func newProgressBar(output io.Writer, description string, byteCount int64) *progressbar.ProgressBar {
 	return progressbar.NewOptions64(byteCount,
 		progressbar.OptionSetWriter(output),
 		progressbar.OptionSetDescription(description),
-		progressbar.OptionShowBytes(byteCount > 0),
+		progressbar.OptionShowBytes(true),
 		progressbar.OptionThrottle(progressInterval),
 		progressbar.OptionOnCompletion(func() { fmt.Fprintln(output) }),
 	)
