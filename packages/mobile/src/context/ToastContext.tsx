@@ -8,6 +8,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastKind, type ToastProps } from '../components/Toast';
+import { getErrorMessage } from '../services/apiError';
 import { createRequiredContext } from './createRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
@@ -37,4 +38,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
       {toast && <Toast {...toast} />}
     </ToastContext>
   );
+}
+
+/** Returns a function that shows the message of a failed request. */
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return error => showToast(getErrorMessage(error), 'error');
 }

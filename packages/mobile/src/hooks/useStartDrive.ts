@@ -5,10 +5,9 @@ import { useConfirm } from '../context/ConfirmContext';
 import { useDriveSession } from '../context/DriveContext';
 import { useLocationPermission } from '../context/LocationPermissionContext';
 import { useRecorder } from '../context/RecordingContext';
-import { useToast } from '../context/ToastContext';
+import { useErrorToast, useToast } from '../context/ToastContext';
 import type { Route } from '../drive/types';
 import { useStackNavigation } from '../navigation/stack';
-import { getErrorMessage } from '../services/apiError';
 
 /** `startDrive` asks for the location permission and reports its own failures. */
 export function useStartDrive() {
@@ -18,6 +17,7 @@ export function useStartDrive() {
   const recorder = useRecorder();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
 
   /** Resolves with whether a drive on `route` is now running. */
   async function ensureDrive(route: Route): Promise<boolean> {
@@ -54,7 +54,7 @@ export function useStartDrive() {
     onSuccess: isRunning => {
       if (isRunning) navigation.navigate('Drive', undefined, { pop: true });
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
   return { startDrive: (route: Route) => mutate(route), isStarting: isPending };
 }

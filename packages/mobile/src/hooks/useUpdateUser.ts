@@ -2,9 +2,8 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
 import { useSession } from '../context/AuthContext';
-import { useToast } from '../context/ToastContext';
+import { useErrorToast } from '../context/ToastContext';
 import { updateUser } from '../services/account';
-import { getErrorMessage } from '../services/apiError';
 import { getCurrentUserQuery } from '../services/currentUser';
 import type { Schemas } from '../services/schemas';
 
@@ -33,7 +32,7 @@ export function useUserSettings() {
     ...getCurrentUserQuery(api),
     refetchOnMount: 'always',
   });
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { mutateAsync } = useUpdateUser();
   const pendingUpdates = useMutationState({
     filters: { mutationKey: [UPDATE_KEY], status: 'pending' },
@@ -44,8 +43,6 @@ export function useUserSettings() {
     savedUser
   );
   const changeSettings = (update: Schemas['UserUpdate']) =>
-    void mutateAsync(update).catch((error: unknown) =>
-      showToast(getErrorMessage(error), 'error')
-    );
+    void mutateAsync(update).catch(showError);
   return { settings, changeSettings };
 }

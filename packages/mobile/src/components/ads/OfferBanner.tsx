@@ -2,7 +2,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast, useToast } from '../../context/ToastContext';
 import { useAdServices } from '../../hooks/useAdServices';
 import {
   AD_BANNER_QUERY_KEY,
@@ -11,7 +11,6 @@ import {
   recordTap,
   type SponsoredAd,
 } from '../../services/ads';
-import { getErrorMessage } from '../../services/apiError';
 import { AdCard } from './AdCard';
 import { OfferSheet } from './OfferSheet';
 
@@ -25,6 +24,7 @@ export function OfferBanner({
   const services = useAdServices();
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [isOpen, setIsOpen] = useState(false);
   const hiding = useMutation({
     mutationFn: () => hideAd(services.api, ad.id),
@@ -40,7 +40,7 @@ export function OfferBanner({
         heard => heard?.filter(item => item.ad.id !== ad.id)
       );
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 
   function openOffer() {

@@ -1,4 +1,5 @@
 // The socket protocol: shared channel subscriptions, events and probes.
+import type { Probe } from '../../drive/types';
 import type { Unsubscribe } from '../../platform';
 import { Emitter } from '../../platform/Emitter';
 import type { Schemas } from '../schemas';
@@ -12,8 +13,6 @@ export type RealtimeEvent = Exclude<
   Schemas['ServerMessage'],
   Schemas['AckMessage'] | Schemas['RefusalMessage']
 >;
-
-export type Probe = Omit<Schemas['ProbeMessage'], 'type' | 'id'>;
 
 export interface Subscription {
   /** Whether the server is sending the events of all its channels. */

@@ -22,6 +22,7 @@ import {
 import { useApi } from '../../../context/AuthContext';
 import { formatNumber } from '../../../helpers/format';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   getAdListQuery,
@@ -35,7 +36,6 @@ import { useAdActions } from './useAdActions';
 export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
   const [status, setStatus] = useState<Schemas['AdStatus']>();
   const [searchText, setSearchText] = useState('');
-  const [isRefreshing, setIsRefreshing] = useState(false);
   // The ad stays while the menu animates out.
   const [menu, setMenu] = useState<{
     ad: Schemas['AdSummary'];
@@ -46,14 +46,11 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
   const listActions = useAdActions();
   const statusCounts = query.data?.pages[0]?.statusCounts;
 
-  function refreshList() {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
+  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
 
   function renderEmptyList() {
     if (query.isError)
-      return <ErrorState error={query.error} onRetry={refreshList} />;
+      return <ErrorState error={query.error} onRetry={refresh} />;
     if (query.isPending) return <SkeletonCards />;
     if (search)
       return (
@@ -137,7 +134,7 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
           query.hasNextPage &&
           void query.fetchNextPage({ cancelRefetch: false })
         }
-        onRefresh={refreshList}
+        onRefresh={refresh}
         refreshing={isRefreshing}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -8,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { MenuAction } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
 import { useConfirm } from '../../../context/ConfirmContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import { useStackNavigation } from '../../../navigation/stack';
 import {
   type Ad,
@@ -18,7 +18,6 @@ import {
   refreshAdList,
   setAdActive,
 } from '../../../services/adAdmin';
-import { getErrorMessage } from '../../../services/apiError';
 
 type AdIdentity = Pick<Ad, 'id' | 'title' | 'status'>;
 
@@ -30,9 +29,10 @@ export function useAdActions(
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate: runAction, isPending: isDisabled } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 
   async function togglePause(ad: AdIdentity) {

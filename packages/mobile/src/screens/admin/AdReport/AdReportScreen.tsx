@@ -18,11 +18,10 @@ import {
 } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
 import { usePlatform } from '../../../context/PlatformContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast } from '../../../context/ToastContext';
 import { formatNumber } from '../../../helpers/format';
 import type { ScreenProps } from '../../../navigation/types';
 import { fetchAdReportCsv, getAdReportQuery } from '../../../services/adAdmin';
-import { getErrorMessage } from '../../../services/apiError';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
 import { DailyTable } from './DailyTable';
@@ -41,7 +40,7 @@ export function AdReportScreen({ route }: ScreenProps<'AdReport'>) {
   const { adId, title } = route.params;
   const api = useApi();
   const { fileExporter } = usePlatform();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [period, setPeriod] =
     useState<(typeof periodOptions)[number]['value']>('14');
   const query = useQuery(getAdReportQuery(api, adId, Number(period)));
@@ -52,7 +51,7 @@ export function AdReportScreen({ route }: ScreenProps<'AdReport'>) {
         fileName,
         content: await fetchAdReportCsv(api, adId, Number(period)),
       }),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 
   return (

@@ -3,8 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useSession } from '../../../context/AuthContext';
 import { useConfirm } from '../../../context/ConfirmContext';
-import { useToast } from '../../../context/ToastContext';
-import { getErrorMessage } from '../../../services/apiError';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import {
   decideCase,
   MODERATION_KEY,
@@ -25,9 +24,9 @@ const DECISION_RESULTS: Record<Decision, string> = {
 /** Also refetches after a failure, because another moderator may have acted first. */
 function useMutationCallbacks() {
   const { queryClient } = useSession();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return {
-    onError: (error: Error) => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
     onSettled: () =>
       queryClient.invalidateQueries({ queryKey: MODERATION_KEY }),
   };

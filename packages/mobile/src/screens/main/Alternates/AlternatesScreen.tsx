@@ -21,7 +21,7 @@ import { RouteEstimate } from '../../../components/routes/RouteEstimate';
 import { RouteName } from '../../../components/routes/RouteName';
 import { RouteRoads } from '../../../components/routes/RouteRoads';
 import { SavedRouteGate } from '../../../components/routes/SavedRouteGate';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast } from '../../../context/ToastContext';
 import { formatCount, joinDetails } from '../../../helpers/format';
 import {
   hasReliableEstimate,
@@ -34,7 +34,6 @@ import {
 import { useRoutes } from '../../../hooks/useRoutes';
 import { useStackNavigation } from '../../../navigation/stack';
 import type { ScreenProps } from '../../../navigation/types';
-import { getErrorMessage } from '../../../services/apiError';
 import type { Schemas } from '../../../services/schemas';
 import { spacing, touchTarget } from '../../../theme';
 import { AddAlternateOptions } from './AddAlternateOptions';
@@ -58,7 +57,7 @@ interface AlternatesProps {
 
 function Alternates({ route }: AlternatesProps) {
   const navigation = useStackNavigation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { data: routes, dataUpdatedAt } = useRoutes();
   const saveGroup = useSaveRouteGroup();
   const [selectedRouteId, setSelectedRouteId] = useState(route.id);
@@ -75,7 +74,7 @@ function Alternates({ route }: AlternatesProps) {
     setSelectedRouteId(route.id);
     saveGroup.mutate(
       { groupId, routeIds: nextMembers.map(({ id }) => id) },
-      { onError: error => showToast(getErrorMessage(error), 'error') }
+      { onError: showError }
     );
   }
 

@@ -8,11 +8,10 @@ import { Button, IncidentIcon, Row, Text } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
 import { useDriveSession } from '../../../context/DriveContext';
 import { usePlatform } from '../../../context/PlatformContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast } from '../../../context/ToastContext';
 import type { PassPrompt } from '../../../drive/types';
 import { joinDetails } from '../../../helpers/format';
 import { getIncidentLabel } from '../../../helpers/incidentLabels';
-import { getErrorMessage } from '../../../services/apiError';
 import { voteOnIncident } from '../../../services/incidents';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
@@ -28,7 +27,7 @@ export function StillThereCard({ prompt }: StillThereCardProps) {
   const api = useApi();
   const drive = useDriveSession();
   const { haptics } = usePlatform();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate: sendVote } = useMutation({
     mutationFn: (vote: Schemas['Vote']) =>
       voteOnIncident(api, incident.id, vote),
@@ -36,7 +35,7 @@ export function StillThereCard({ prompt }: StillThereCardProps) {
       haptics.trigger('success');
       drive.dispatch({ type: 'dismissPassPrompt' });
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 
   return (

@@ -48,7 +48,7 @@ function RecommendationCard({ recommendation }: RecommendationCardProps) {
   const isOffline = useIsOffline();
   const { best, usual, hasAlternates } = recommendation;
   const { groupId } = best;
-  const isCrowded = useIsNarrowScreen() && hasAlternates;
+  const isCompact = useIsNarrowScreen() && hasAlternates;
   const group = useRouteGroups().data?.find(({ id }) => id === groupId);
   const { headline, detail } = describeRecommendation(
     recommendation,
@@ -86,11 +86,11 @@ function RecommendationCard({ recommendation }: RecommendationCardProps) {
             {...buttonProps}
             label="Listen"
             icon={Radio}
-            isIconOnly={isCrowded}
+            isIconOnly={isCompact}
             onPress={() =>
               navigation.navigate('AudioReport', { routeId: best.id })
             }
-            style={!isCrowded && styles.action}
+            style={!isCompact && styles.action}
           />
           {hasAlternates && groupId && (
             <Button

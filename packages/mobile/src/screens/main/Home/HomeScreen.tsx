@@ -1,7 +1,6 @@
 // The user's routes with their live times, under the best one for right now.
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import {
@@ -18,6 +17,7 @@ import { useSession } from '../../../context/AuthContext';
 import { formatInPhoenix, getPartOfDay } from '../../../helpers/time';
 import { useNow } from '../../../hooks/useNow';
 import { useLiveRoutes } from '../../../hooks/useLiveRoutes';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../../navigation/stack';
 import type { Schemas } from '../../../services/schemas';
 import { spacing, useTheme } from '../../../theme';
@@ -35,15 +35,11 @@ export function HomeScreen() {
   const nowMs = useNow();
   const query = useLiveRoutes();
   const routes = query.data ?? [];
-  const [isRefreshing, setIsRefreshing] = useState(false);
   useOfflinePrefetch(query.data, query.dataUpdatedAt);
 
-  function refresh() {
-    setIsRefreshing(true);
-    void queryClient
-      .refetchQueries({ type: 'active' })
-      .finally(() => setIsRefreshing(false));
-  }
+  const { isRefreshing, refresh } = usePullToRefresh(() =>
+    queryClient.refetchQueries({ type: 'active' })
+  );
 
   const refreshControl = (
     <RefreshControl

@@ -3,8 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../../context/AuthContext';
 import { usePlatform } from '../../../context/PlatformContext';
-import { useToast } from '../../../context/ToastContext';
-import { getErrorMessage } from '../../../services/apiError';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import {
   flagIncident,
   getIncidentQuery,
@@ -17,9 +16,8 @@ export function useIncidentActions(incidentId: string) {
   const queryClient = useQueryClient();
   const { haptics } = usePlatform();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { queryKey } = getIncidentQuery(api, incidentId);
-  const showError = (error: unknown) =>
-    showToast(getErrorMessage(error), 'error');
 
   const vote = useMutation({
     mutationFn: (choice: Schemas['Vote']) =>

@@ -14,10 +14,9 @@ import {
 } from '../../../components';
 import { RouteName } from '../../../components/routes/RouteName';
 import { useConfirm } from '../../../context/ConfirmContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast } from '../../../context/ToastContext';
 import { formatTimeOfDay, formatWeekdays } from '../../../helpers/time';
 import { useDeleteReminder } from '../../../hooks/useReminders';
-import { getErrorMessage } from '../../../services/apiError';
 import { MAX_REMINDERS_PER_ROUTE } from '../../../services/reminders';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
@@ -41,7 +40,7 @@ export function RouteReminders({
   onEdit,
 }: RouteRemindersProps) {
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const deleteReminder = useDeleteReminder();
   const sortedReminders = [...reminders].sort((a, b) =>
     a.time.localeCompare(b.time)
@@ -56,7 +55,7 @@ export function RouteReminders({
     });
     if (isConfirmed)
       deleteReminder.mutate(reminder.id, {
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showError,
       });
   }
 

@@ -9,11 +9,10 @@ import { useState } from 'react';
 import { ActionMenu, IconButton } from '../../../components';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useDriveSession } from '../../../context/DriveContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import { buildReturnName } from '../../../helpers/nameSchema';
 import { useDeleteRoute } from '../../../hooks/useRouteMutations';
 import { useStackNavigation } from '../../../navigation/stack';
-import { getErrorMessage } from '../../../services/apiError';
 import type { Schemas } from '../../../services/schemas';
 
 interface RouteMenuProps {
@@ -25,6 +24,7 @@ export function RouteMenu({ route }: RouteMenuProps) {
   const drive = useDriveSession();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const deleteRoute = useDeleteRoute(() => {
     navigation.popTo('Tabs', { screen: 'Home' });
     showToast('Route deleted', 'success');
@@ -42,7 +42,7 @@ export function RouteMenu({ route }: RouteMenuProps) {
     });
     if (isConfirmed)
       deleteRoute.mutate(route.id, {
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showError,
       });
   }
 

@@ -1,15 +1,15 @@
 // Offers to make a new route an alternate of one with the same ends.
 import { useConfirm } from '../../../context/ConfirmContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import { findGroupingCandidate } from '../../../helpers/routeEnds';
 import { listGroupMembers } from '../../../helpers/routeRanking';
 import { useSaveRouteGroup } from '../../../hooks/useRouteMutations';
-import { getErrorMessage } from '../../../services/apiError';
 import type { Schemas } from '../../../services/schemas';
 
 export function useGroupingOffer(routes: readonly Schemas['Route'][]) {
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const saveGroup = useSaveRouteGroup();
 
   return async function offerGrouping(route: Schemas['Route']): Promise<void> {
@@ -29,7 +29,7 @@ export function useGroupingOffer(routes: readonly Schemas['Route'][]) {
       await saveGroup.mutateAsync({ groupId: candidate.groupId, routeIds });
       showToast('Grouped as alternates', 'success');
     } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      showError(error);
     }
   };
 }

@@ -4,14 +4,13 @@ import { useState } from 'react';
 
 import { useApi } from '../../../context/AuthContext';
 import { useRecorder, useRecording } from '../../../context/RecordingContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast } from '../../../context/ToastContext';
 import { setServerErrors } from '../../../helpers/formErrors';
 import type { Point } from '../../../helpers/geometry';
 import { listGroupMembers } from '../../../helpers/routeRanking';
 import { useSaveRoute } from '../../../hooks/useRouteMutations';
 import type { RouteEditorParams } from '../../../navigation/routeScreens';
 import { useStackNavigation } from '../../../navigation/stack';
-import { getErrorMessage } from '../../../services/apiError';
 import { labelPoint } from '../../../services/roads';
 import type { Schemas } from '../../../services/schemas';
 import { useGroupingOffer } from './useGroupingOffer';
@@ -39,7 +38,7 @@ export function useRouteEditor(
 ) {
   const api = useApi();
   const navigation = useStackNavigation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const recorder = useRecorder();
   const savedRoute = routes.find(route => route.id === params.routeId);
   const baseRoute = routes.find(
@@ -85,7 +84,7 @@ export function useRouteEditor(
   const offerGrouping = useGroupingOffer(routes);
   const labeling = useMutation({
     mutationFn: (point: Point) => labelPoint(api, point),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 
   /** Names an alternate after a road that the rest of its group does not use. */

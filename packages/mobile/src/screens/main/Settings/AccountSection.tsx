@@ -7,10 +7,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { Card, Divider, ListRow, SectionLabel } from '../../../components';
 import { useApi, useAuth, useUser } from '../../../context/AuthContext';
 import { useConfirm } from '../../../context/ConfirmContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import { useStackNavigation } from '../../../navigation/stack';
 import { deleteAccount } from '../../../services/account';
-import { getErrorMessage } from '../../../services/apiError';
 
 export function AccountSection() {
   const navigation = useStackNavigation();
@@ -19,13 +18,14 @@ export function AccountSection() {
   const { signOut } = useAuth();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const deletion = useMutation({
     mutationFn: () => deleteAccount(api),
     onSuccess: async () => {
       await signOut();
       showToast('Your account is deleted', 'success');
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 
   async function confirmSignOut() {

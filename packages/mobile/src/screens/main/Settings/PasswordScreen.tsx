@@ -3,20 +3,20 @@ import { useMutation } from '@tanstack/react-query';
 
 import { PasswordForm } from '../../../components/account/PasswordForm';
 import { useAuth, useUser } from '../../../context/AuthContext';
-import { useToast } from '../../../context/ToastContext';
+import { useErrorToast, useToast } from '../../../context/ToastContext';
 import type { ScreenProps } from '../../../navigation/types';
 import { sendMagicLink } from '../../../services/account';
-import { getErrorMessage } from '../../../services/apiError';
 
 export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
   const { publicApi } = useAuth();
   const { email, hasPassword } = useUser();
   const showToast = useToast();
+  const showError = useErrorToast();
   const resetLink = useMutation({
     mutationFn: () =>
       sendMagicLink(publicApi, { email, purpose: 'resetPassword' }),
     onSuccess: () => showToast(`We sent a reset link to ${email}`, 'success'),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
   const resetAction = {
     label: 'Forgot your password?',

@@ -1,6 +1,5 @@
 // A route's community today: how many drove it, what they see and what they reported.
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -17,6 +16,7 @@ import {
   useRouteChanges,
   useRouteCommunityDetails,
 } from '../../../hooks/useLiveData';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
@@ -39,13 +39,9 @@ interface TodayContentProps {
 function TodayContent({ route }: TodayContentProps) {
   const community = useRouteCommunityDetails(route.id);
   const { sharingEnabled } = useUser();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   useRouteChanges([route], () => void community.refetch());
 
-  const refresh = () => {
-    setIsRefreshing(true);
-    void community.refetch().finally(() => setIsRefreshing(false));
-  };
+  const { isRefreshing, refresh } = usePullToRefresh(community.refetch);
 
   return (
     <Screen
