@@ -138,3 +138,15 @@ test('a discarded recording leaves no position on the device', async () => {
     'lat'
   );
 });
+
+it('reports a background session that the system refused', async () => {
+  const { platform, getRecorder } = await startRecorder();
+  jest
+    .spyOn(platform.location, 'startBackgroundSession')
+    .mockRejectedValue(new Error('foreground service not allowed'));
+
+  getRecorder().start({});
+  await flushPromises();
+
+  expect(getRecorder().getIsBackgroundRefused()).toBe(true);
+});

@@ -37,6 +37,7 @@ export interface Recording {
 
 export class RouteRecorder {
   private recording: Recording | null = null;
+  private isBackgroundRefused = false;
   private stopWatching: Unsubscribe | undefined;
   private readonly changes = new Emitter<void>();
 
@@ -47,6 +48,8 @@ export class RouteRecorder {
 
   subscribe = this.changes.subscribe;
   getRecording = (): Recording | null => this.recording;
+  /** True while the recording continues only with the app on screen. */
+  getIsBackgroundRefused = (): boolean => this.isBackgroundRefused;
 
   /** Continues a saved recording. The returned function releases the GPS. */
   open(): Unsubscribe {
@@ -110,11 +113,14 @@ export class RouteRecorder {
     this.stopWatching = shouldWatch
       ? location.watchFixes(fix => this.handleFix(fix))
       : undefined;
-    // If the system refuses the session, recording continues in the foreground.
+    this.isBackgroundRefused = false;
     (shouldWatch
       ? location.startBackgroundSession(NOTIFICATION)
       : location.stopBackgroundSession()
-    ).catch(() => undefined);
+    ).catch(() => {
+      this.isBackgroundRefused = shouldWatch;
+      this.changes.emit();
+    });
   }
 
   private handleFix(fix: LocationFix): void {

@@ -3,6 +3,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, type MapPressEvent } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps } from '..';
 import {
   getViewport,
@@ -47,6 +48,7 @@ function NativeMap(props: MapViewProps & { size: MapSize }) {
   const mapRef = useRef<MapView>(null);
   const overlayPressedAtMs = useRef(0);
   const [isReady, setIsReady] = useState(false);
+  const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const move = useCameraMove(camera, size);
   const shownPosition = useRef<CameraPosition>(move);
 
@@ -64,7 +66,7 @@ function NativeMap(props: MapViewProps & { size: MapSize }) {
   const animateToPosition = useEffectEvent((position: CameraPosition) => {
     shownPosition.current = position;
     const region = toRegion(position, size, bottomInset);
-    mapRef.current?.animateToRegion(region, MOVE_DURATION_MS);
+    mapRef.current?.animateToRegion(region, moveDurationMs);
     // iOS sends no region event for some moves made in code.
     props.onViewportChange?.(getViewport(position, size));
   });

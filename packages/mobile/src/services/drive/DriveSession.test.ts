@@ -88,6 +88,16 @@ describe('speech in a drive', () => {
     ]);
   });
 
+  it('says that alerts have stopped when the sign-in expires', async () => {
+    const app = await startDrive();
+    app.session.api.sessionExpirations.emit();
+    await app.restart();
+    await app.clock.advanceAsync(2000);
+    expect(app.speaker.spokenTexts).toContain(
+      'You were signed out, so alerts have stopped.'
+    );
+  });
+
   it('says once that the system refused the background session', async () => {
     const app = await createApp();
     jest

@@ -30,6 +30,8 @@ import { createDriveOutbox, type DriveOutbox } from './driveOutbox';
 import { DriveRecorder } from './DriveRecorder';
 import { listCachedAlternates, loadRoutePath } from './routeInputs';
 
+const SIGNED_OUT_SPEECH = 'You were signed out, so alerts have stopped.';
+
 export class DriveSession {
   /** A drive of an earlier run of the app continues. */
   readonly resumptions = new Emitter<void>();
@@ -75,11 +77,18 @@ export class DriveSession {
         if (isConnected) void this.outbox.flush();
       }
     );
+    let isAudibleDriveCut = false;
+    const stopExpirations =
+      this.services.session.api.sessionExpirations.subscribe(() => {
+        isAudibleDriveCut = this.state?.isMuted === false;
+      });
     return () => {
       this.isOpen = false;
+      stopExpirations();
       stopRetries();
       stopReconnects();
       this.stop();
+      if (isAudibleDriveCut) this.audioQueue.announce(SIGNED_OUT_SPEECH);
     };
   }
 

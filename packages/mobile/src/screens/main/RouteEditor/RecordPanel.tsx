@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import RouteIcon from 'lucide-react-native/icons/route';
+import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -13,6 +14,7 @@ import {
   StatBox,
   Text,
 } from '../../../components';
+import { useRecorder } from '../../../context/RecordingContext';
 import { formatElapsedTime, formatMiles } from '../../../helpers/format';
 import { SECOND_MS } from '../../../helpers/time';
 import { useNow } from '../../../hooks/useNow';
@@ -90,6 +92,14 @@ interface RecordingProgressProps {
 
 function RecordingProgress({ recording }: RecordingProgressProps) {
   const nowMs = useNow(SECOND_MS);
+  const recorder = useRecorder();
+  const isBackgroundRefused = useSyncExternalStore(
+    recorder.subscribe,
+    recorder.getIsBackgroundRefused
+  );
+  const advice = isBackgroundRefused
+    ? 'Keep Covey on your screen, or recording pauses.'
+    : 'You can lock your phone.';
   return (
     <>
       <LocationDeniedNotice purpose="record a drive" />
@@ -106,7 +116,7 @@ function RecordingProgress({ recording }: RecordingProgressProps) {
       <Text variant="caption" color="textSecondary" align="center">
         {recording.trace.fixes.length === 0
           ? 'Waiting for GPS…'
-          : 'You can lock your phone. Tap Stop when you arrive.'}
+          : `${advice} Tap Stop when you arrive.`}
       </Text>
     </>
   );
