@@ -7,8 +7,10 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
-import { IsOnPageContext } from './surface';
 import { Text } from './Text';
+
+const ICON_SIZE = 18;
+const ICON_GAP = 10;
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -28,8 +30,8 @@ export function Notice({
   const color = toneColors[tone].text;
   return (
     <Card tone={tone} style={styles.card}>
-      <Row gap={10} role="alert" aria-live="polite">
-        <Icon icon={icon} size={18} color={color} />
+      <Row gap={ICON_GAP} role="alert" aria-live="polite">
+        <Icon icon={icon} size={ICON_SIZE} color={color} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" color={color}>
             {title}
@@ -38,15 +40,25 @@ export function Notice({
         </View>
       </Row>
       {action && (
-        <IsOnPageContext value>
-          <Button variant="secondary" size="compact" {...action} />
-        </IsOnPageContext>
+        <Button
+          variant="plain"
+          size="compact"
+          style={styles.action}
+          {...action}
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  card: { paddingHorizontal: spacing.md, paddingVertical: 10 },
   texts: { flex: 1 },
+  // Aligns the label with the texts; the touch target overlaps the padding.
+  action: {
+    alignSelf: 'flex-start',
+    marginLeft: ICON_SIZE + ICON_GAP - spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: -10,
+  },
 });

@@ -12,9 +12,14 @@ import { Notice } from './Notice';
 interface OfflineBannerProps {
   /** The `dataUpdatedAt` of the screen's query; 0 when it has no data. */
   updatedAtMs: number;
+  /** Completes "… may have changed." */
+  subject?: string;
 }
 
-export function OfflineBanner({ updatedAtMs }: OfflineBannerProps) {
+export function OfflineBanner({
+  updatedAtMs,
+  subject = 'Traffic',
+}: OfflineBannerProps) {
   const isOffline = useIsOffline();
   const nowMs = useNow();
   const { clock } = usePlatform();
@@ -29,7 +34,7 @@ export function OfflineBanner({ updatedAtMs }: OfflineBannerProps) {
     <Notice
       icon={CloudOff}
       title={`Last updated ${formatTime(clockTimeMs)}${daySuffix}`}
-      message="You’re offline. Traffic may have changed."
+      message={`You’re offline. ${subject} may have changed.`}
     />
   );
 }

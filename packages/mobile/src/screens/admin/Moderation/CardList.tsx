@@ -59,7 +59,9 @@ export function CardList<Item>({
       keyExtractor={getKey}
       renderItem={({ item }) => renderCard(item)}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={<OfflineBanner updatedAtMs={query.dataUpdatedAt} />}
+      ListHeaderComponent={
+        <OfflineBanner updatedAtMs={query.dataUpdatedAt} subject="This list" />
+      }
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,

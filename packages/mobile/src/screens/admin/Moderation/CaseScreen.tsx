@@ -54,7 +54,7 @@ export function CaseScreen({
         )
       }
     >
-      <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
+      <OfflineBanner updatedAtMs={query.dataUpdatedAt} subject="This report" />
       <QueryState query={query}>
         {detail => <CaseEvidence detail={detail} />}
       </QueryState>

@@ -2,7 +2,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +15,6 @@ import { signInSchema } from '../../../helpers/accountForms';
 import { setServerErrors } from '../../../helpers/formErrors';
 import { useStackNavigation } from '../../../navigation/stack';
 import { logIn, sendMagicLink } from '../../../services/account';
-import { isNetworkError } from '../../../services/apiError';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
 
@@ -25,7 +23,6 @@ type Purpose = Schemas['MagicLinkPurpose'];
 export function SignInForm() {
   const navigation = useStackNavigation();
   const { state, publicApi, signIn } = useAuth();
-  const [wasRefused, setWasRefused] = useState(false);
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -43,7 +40,6 @@ export function SignInForm() {
     try {
       await signIn(await logIn(publicApi, credentials));
     } catch (error) {
-      setWasRefused(!isNetworkError(error));
       setServerErrors(form, error);
     }
   });
@@ -86,18 +82,17 @@ export function SignInForm() {
       />
       <FieldError message={errors.root?.message} />
       <Button
+        label="Forgot your password?"
+        variant="plain"
+        size="compact"
+        style={styles.resetLink}
+        {...getLinkProps('resetPassword')}
+      />
+      <Button
         label="Sign in"
         isLoading={isSubmitting}
         onPress={() => void submit()}
       />
-      {(wasRefused || errors.password) && (
-        <Button
-          label="Forgot your password?"
-          variant="secondary"
-          size="compact"
-          {...getLinkProps('resetPassword')}
-        />
-      )}
       <Row gap={0} isWrapping style={styles.links}>
         <Button
           label="E-mail me a link"
@@ -119,5 +114,10 @@ export function SignInForm() {
 }
 
 const styles = StyleSheet.create({
+  resetLink: {
+    alignSelf: 'flex-end',
+    marginRight: -spacing.md,
+    marginVertical: -spacing.sm,
+  },
   links: { justifyContent: 'space-between', marginHorizontal: -spacing.md },
 });

@@ -104,7 +104,10 @@ export function RemindersScreen({
 
   return (
     <Screen title="Departure reminders">
-      <OfflineBanner updatedAtMs={remindersQuery.dataUpdatedAt} />
+      <OfflineBanner
+        updatedAtMs={remindersQuery.dataUpdatedAt}
+        subject="Reminders"
+      />
       {renderBlockedNotice()}
       <QueryState query={routesQuery}>
         {routes => (

@@ -32,6 +32,7 @@ export function IncidentList({ incidents, onSelect }: IncidentListProps) {
       )}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}
+      ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         incidents?.length ? (
           <SectionLabel>{`${formatCount(incidents.length, 'incident')} on the map`}</SectionLabel>
@@ -54,6 +55,7 @@ export function IncidentList({ incidents, onSelect }: IncidentListProps) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
   content: {
     paddingHorizontal: spacing.lg,
     // Clears the floating buttons.

@@ -1,10 +1,16 @@
-// Says why the map's traffic is missing or out of date, if it is.
+// The most important reason why the map is missing something, if there is one.
+// A second notice would cover too much of the map.
 import type { UseQueryResult } from '@tanstack/react-query';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
-import { Notice, OfflineBanner } from '../../../components';
+import {
+  LocationDeniedNotice,
+  Notice,
+  OfflineBanner,
+} from '../../../components';
+import { useLocationPermission } from '../../../context/LocationPermissionContext';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { getErrorMessage } from '../../../services/apiError';
 import type { Schemas } from '../../../services/schemas';
@@ -16,6 +22,7 @@ interface TrafficNoticeProps {
 
 export function TrafficNotice({ query, onShowMetro }: TrafficNoticeProps) {
   const isOffline = useIsOffline();
+  const { isDenied } = useLocationPermission();
   if (isOffline && query.dataUpdatedAt > 0) {
     return <OfflineBanner updatedAtMs={query.dataUpdatedAt} />;
   }
@@ -39,6 +46,7 @@ export function TrafficNotice({ query, onShowMetro }: TrafficNoticeProps) {
       />
     );
   }
+  if (isDenied) return <LocationDeniedNotice purpose="report what you see" />;
   if (!query.data?.isOfficialDataDelayed) return null;
   return (
     <Notice

@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   buildWaypointMarkers,
   IconButton,
-  LocationDeniedNotice,
   METRO_CENTER,
   METRO_ZOOM,
   STREET_ZOOM,
@@ -117,12 +116,11 @@ export function TrafficScreen() {
         ]}
       >
         <TypeFilter selectedType={selectedType} onSelect={setSelectedType} />
-        <View style={styles.notices}>
+        <View style={styles.notice}>
           <TrafficNotice
             query={query}
             onShowMetro={() => moveCamera(METRO_CENTER, METRO_ZOOM)}
           />
-          <LocationDeniedNotice purpose="report what you see" />
         </View>
         {isListShown && (incidents || !query.isError) && (
           <IncidentList incidents={incidents} onSelect={openIncident} />
@@ -155,7 +153,7 @@ const useStyles = createStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.mapBackground },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   page: { backgroundColor: colors.sheet, pointerEvents: 'auto' },
-  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  notice: { paddingHorizontal: spacing.lg },
   controls: {
     position: 'absolute',
     left: spacing.lg,
