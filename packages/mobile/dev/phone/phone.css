@@ -95,7 +95,26 @@ textarea {
   transform: rotate(0.001deg);
 }
 
-/* react-native-web ignores `thumbColor` on a switch that is on. */
+/* Gives react-native-web's switch the shape of the iOS one. It also ignores
+   `thumbColor` on a switch that is on. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-of-type(1) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
 div:has(> input[role='switch']) > div:nth-of-type(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
   background-color: #ffffff !important;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 20%) !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-of-type(2) {
+  margin-left: -29px !important;
 }

@@ -22,7 +22,7 @@ test('signing in', async ({ page, phone, backend, user }) => {
   await getButton(page, 'Back').click();
 
   await signIn(page, { email, password: 'a wrong password' });
-  await getButton(page, 'Forgot your password?').waitFor();
+  await page.getByText(/don.t match/).waitFor();
   await phone.takeScreenshots('welcome-refused');
 
   await getButton(page, 'Forgot your password?').click();

@@ -7,7 +7,7 @@ import {
   getCaseCard,
   openModeration,
 } from '../support/accountSteps';
-import { getButton } from '../support/routeSteps';
+import { expandSheet, getButton } from '../support/routeSteps';
 
 test('moderation', async ({ page, phone, backend, user }) => {
   const path = await user.suggestPath([HOME, WORK]);
@@ -39,6 +39,9 @@ test('moderation', async ({ page, phone, backend, user }) => {
   await getCaseCard(page, flagged).getByText('Evidence').click();
   await getButton(page, 'Clear without penalty').waitFor();
   await phone.takeScreenshots('moderation-case');
+
+  await expandSheet(page, page.getByText('Flagged as'));
+  await phone.takeScreenshots('moderation-case-reporter');
 
   await getButton(page, 'Suspend user').click();
   await phone.takeScreenshots('moderation-suspend');

@@ -3,7 +3,40 @@ import { expect, test } from '../support';
 import { openTrafficTab } from '../support/reportSteps';
 import { getButton } from '../support/routeSteps';
 
+/** The ends of trips that together cover most freeways. */
+const FREEWAY_TRIPS = [
+  [
+    { lat: 33.462, lng: -112.29 },
+    { lat: 33.386, lng: -111.72 },
+  ],
+  [
+    { lat: 33.7, lng: -112.117 },
+    { lat: 33.29, lng: -111.972 },
+  ],
+  [
+    { lat: 33.655, lng: -111.93 },
+    { lat: 33.3, lng: -111.897 },
+  ],
+  [
+    { lat: 33.66, lng: -112.0 },
+    { lat: 33.466, lng: -111.79 },
+  ],
+  [
+    { lat: 33.48, lng: -112.267 },
+    { lat: 33.67, lng: -112.0 },
+  ],
+  [
+    { lat: 33.44, lng: -112.19 },
+    { lat: 33.284, lng: -111.79 },
+  ],
+];
+
 test('traffic and incidents', async ({ page, phone, backend, user }) => {
+  for (const ends of FREEWAY_TRIPS) {
+    await backend.setRushHourTraffic(await user.suggestPath(ends));
+    const returnPath = await user.suggestPath([...ends].reverse());
+    await backend.setTraffic(returnPath.segmentIds, 0.95);
+  }
   const route = await user.createRoute();
   await backend.setRushHourTraffic(route);
   const reports = [
@@ -47,4 +80,8 @@ test('traffic without a connection or location', async ({
   await openTrafficTab(page);
   await expect(page.getByText('Live traffic is unavailable')).toBeVisible();
   await phone.takeScreenshots('traffic-unavailable');
+
+  await phone.setOffline(false);
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await phone.takeScreenshots('traffic-location-denied');
 });

@@ -2,11 +2,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS, DAY_MS } from '../../src/helpers/time';
+import { routeColors } from '../../src/theme/colors';
 import { expect, HOME, test, WORK } from '../support';
 import type { Backend } from '../support/Backend';
+import { driveStretch } from '../support/communitySteps';
 import {
   chooseRouteOption,
   createAlternate,
+  expandSheet,
   getButton,
   getRouteCard,
   savePlaces,
@@ -21,11 +24,11 @@ async function createRushHour(backend: Backend, user: TestUser) {
     { ...WORK, label: 'Work' },
   ];
   const commute = await user.createRoute({ waypoints });
-  const second = await createAlternate(user, [commute], 'Price Freeway');
+  const second = await createAlternate(user, [commute], 'Santan');
   const third = await createAlternate(
     user,
     [commute, second],
-    'Back roads',
+    'Red Mountain',
     '#0E8FA3'
   );
   for (const minutes of [29, 31, 27]) {
@@ -39,6 +42,7 @@ async function createRushHour(backend: Backend, user: TestUser) {
       coveredShare: 1,
     });
   }
+  await driveStretch(backend, commute, { driverCount: 12, fromMi: 4, mph: 62 });
   await backend.setTraffic([...second.segmentIds, ...third.segmentIds], 0.9);
   await backend.setRushHourTraffic(commute);
   await (await backend.createUser()).reportIncident(commute, 12);
@@ -55,10 +59,7 @@ test('rush hour', async ({ page, phone, backend, user }) => {
   await getRouteCard(page, 'Commute').click();
   await expect(page.getByText('Usually')).toBeAttached();
   await phone.takeScreenshots('route-detail');
-  await page.getByRole('heading', { name: 'Commute' }).hover();
-  await page.mouse.down();
-  await page.mouse.move(100, 0, { steps: 10 });
-  await page.mouse.up();
+  await expandSheet(page, page.getByRole('heading', { name: 'Commute' }));
   await phone.takeScreenshots('route-detail-trips');
   await getButton(page, 'Alternates').click();
   await phone.takeScreenshots('alternates');
@@ -67,6 +68,22 @@ test('rush hour', async ({ page, phone, backend, user }) => {
   await getButton(page, 'Choose routes').click();
   await getButton(page, 'Done').hover();
   await phone.takeScreenshots('compare-choose');
+});
+
+test('home with 20 routes', async ({ page, phone, backend, user }) => {
+  for (let index = 0; index < 20; index++) {
+    const route = await user.createRoute({
+      name: index === 0 ? LONGEST_NAME : `Job site ${index}`,
+      color: routeColors[index % routeColors.length]?.value,
+      points: [HOME, { lat: WORK.lat + index * 0.01, lng: WORK.lng }],
+    });
+    if (index === 0) await backend.setRushHourTraffic(route);
+  }
+  await phone.openApp(user);
+  await page.getByTestId('route-card').first().hover();
+  await phone.takeScreenshots('home-20-routes');
+  await page.mouse.wheel(0, 10_000);
+  await phone.takeScreenshots('home-20-routes-end');
 });
 
 test('home without routes', async ({ page, phone, user }) => {

@@ -42,7 +42,9 @@ export class Backend {
   }
 
   /** Gives a route mostly green traffic with one queue past its middle. */
-  async setRushHourTraffic({ segmentIds }: Schemas['Route']): Promise<void> {
+  async setRushHourTraffic({
+    segmentIds,
+  }: Pick<Schemas['Route'], 'segmentIds'>): Promise<void> {
     const slice = (fromShare: number, toShare: number) =>
       segmentIds.slice(
         segmentIds.length * fromShare,

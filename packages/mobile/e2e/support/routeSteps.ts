@@ -1,5 +1,5 @@
 // Steps and data shared by the tests and screenshots of the route screens.
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Schemas } from '../../src/services/schemas';
 import { HOME, WORK } from './places';
@@ -13,6 +13,14 @@ export const RURAL_ROAD = [
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Drags a map's sheet to its full height by `handle`, an element within it. */
+export async function expandSheet(page: Page, handle: Locator): Promise<void> {
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 0, { steps: 10 });
+  await page.mouse.up();
 }
 
 export function getRouteCard(page: Page, routeName: string) {

@@ -1,7 +1,7 @@
 // Asks before an action that cannot be undone. Opened through `useConfirm`.
 import { Modal, View } from 'react-native';
 
-import { createStyles, radius, spacing } from '../theme';
+import { createStyles, radius, shadow, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -79,6 +79,7 @@ const useStyles = createStyles(colors => ({
     paddingTop: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.sheet,
+    boxShadow: shadow.floating,
   },
   confirmButton: { marginTop: spacing.md },
 }));

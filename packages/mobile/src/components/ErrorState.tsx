@@ -18,7 +18,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
       tone={isOffline ? 'action' : 'danger'}
       title={isOffline ? 'No connection' : 'That didn’t load'}
       message={getErrorMessage(error)}
-      action={{ label: 'Try again', variant: 'tinted', onPress: onRetry }}
+      action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }

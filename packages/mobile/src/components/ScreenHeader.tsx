@@ -45,9 +45,10 @@ export function ScreenHeader({
       </Row>
     );
   }
+  const sideStyle = [styles.side, !!headerRight && styles.wideSide];
   return (
     <Row gap={0} style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {(onBack || navigation.canGoBack()) && (
           <IconButton
             icon={ChevronLeft}
@@ -69,7 +70,7 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.rightSide]}>{headerRight}</View>
+      <View style={[sideStyle, styles.rightSide]}>{headerRight}</View>
     </Row>
   );
 }
@@ -82,7 +83,8 @@ const styles = StyleSheet.create({
   },
   largeTitles: { flex: 1 },
   header: { minHeight: 52 },
-  side: { flex: 1, minWidth: 76 },
+  side: { flex: 1, minWidth: 52 },
+  wideSide: { minWidth: 76 },
   rightSide: { alignItems: 'flex-end', paddingRight: spacing.xs },
   title: { flexShrink: 1 },
 });

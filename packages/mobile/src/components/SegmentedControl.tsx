@@ -67,5 +67,5 @@ const useStyles = createStyles(colors => ({
     padding: spacing.xs,
     borderRadius: radius.control - 3,
   },
-  selected: { backgroundColor: colors.sheet, boxShadow: shadow.card },
+  selected: { backgroundColor: colors.selectedOption, boxShadow: shadow.card },
 }));

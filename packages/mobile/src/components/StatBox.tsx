@@ -1,6 +1,7 @@
 // One figure over its label. Boxes in a `Row` share its width.
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { radius, spacing, useTheme } from '../theme';
 import { useFillColorName } from './surface';
 import { Text } from './Text';
@@ -12,13 +13,19 @@ interface StatBoxProps {
 
 export function StatBox({ value, label }: StatBoxProps) {
   const backgroundColor = useTheme().colors[useFillColorName()];
+  const isNarrow = useIsNarrowScreen();
   return (
     <View
       accessible
       aria-label={`${label}: ${value}`}
       style={[styles.box, { backgroundColor }]}
     >
-      <Text variant="title" align="center" isNumeric style={styles.value}>
+      <Text
+        variant="title"
+        align="center"
+        isNumeric
+        style={isNarrow ? styles.narrowValue : styles.value}
+      >
         {value}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
@@ -38,4 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   value: { fontSize: 19, lineHeight: 24 },
+  narrowValue: { fontSize: 17, lineHeight: 22 },
 });

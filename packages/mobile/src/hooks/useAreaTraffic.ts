@@ -22,7 +22,7 @@ const LINE_WIDTHS: Record<Schemas['RoadClass'], number> = {
 
 /** Pass `setViewport` to the map's `onViewportChange`. */
 export function useAreaTraffic() {
-  const { traffic } = useTheme().colors;
+  const { traffic, roadWithoutData } = useTheme().colors;
   const isScreenActive = useIsScreenActive();
   const [viewport, setViewport] = useState<MapViewport>();
   const query = useQuery({
@@ -40,12 +40,12 @@ export function useAreaTraffic() {
         ({ geometry, color, roadClass }, index): MapLine => ({
           id: `area-traffic-${index}`,
           points: decodePolyline(geometry),
-          color: traffic[color],
+          color: color === 'grey' ? roadWithoutData : traffic[color],
           width: LINE_WIDTHS[roadClass],
           zIndex: 1,
         })
       ),
-    [trafficLines, traffic]
+    [trafficLines, traffic, roadWithoutData]
   );
   return { query, lines, viewport, setViewport };
 }

@@ -1,4 +1,4 @@
-// Whether a row of three labeled buttons needs its shorter form.
+// Whether the screen is too narrow for a layout's regular form.
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 const MIN_REGULAR_WIDTH = 370;

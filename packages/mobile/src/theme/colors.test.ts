@@ -50,6 +50,8 @@ const pairs: Pair[] = [
   ]),
   ['textSecondary', 'actionTint'],
   ['textSecondary', 'fillStrong'],
+  ['text', 'selectedOption'],
+  ['action', 'warningTint'],
   ['actionOnFill', 'fill'],
   ['danger', 'fill'],
   ['onAction', 'action'],

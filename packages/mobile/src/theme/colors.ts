@@ -20,7 +20,6 @@ const incident = {
 
 /** Colors that are the same in both themes. */
 const fixedColors = {
-  traffic,
   incident,
   white: '#FFFFFF',
   black: '#111114',
@@ -47,6 +46,7 @@ const fixedColors = {
 
 export const lightColors = {
   ...fixedColors,
+  traffic,
   page: '#F5F5F8',
   sheet: '#FCFCFC',
   card: '#FFFFFF',
@@ -72,12 +72,17 @@ export const lightColors = {
   toast: '#17181C',
   mapBackground: '#E9E8E3',
   routeCasing: '#FFFFFF',
+  /** A road without live data on the regional map. */
+  roadWithoutData: traffic.grey,
+  selectedOption: '#FFFFFF',
 };
 
 export type Colors = typeof lightColors;
 
 export const darkColors: Colors = {
   ...fixedColors,
+  // The light theme's dark red looks like a gap on a dark surface.
+  traffic: { ...traffic, darkRed: '#B0142F' },
   page: '#111114',
   sheet: '#1C1C1E',
   card: '#2C2C2E',
@@ -102,6 +107,8 @@ export const darkColors: Colors = {
   toast: '#48484A',
   mapBackground: '#171B24',
   routeCasing: '#0B0E14',
+  roadWithoutData: '#5B6478',
+  selectedOption: '#5A5B61',
 };
 
 /** The names of the tokens that hold a single color. */

@@ -10,11 +10,14 @@ export const touchTarget = { standard: 44, driving: 56, report: 88 };
 
 export const opacity = { pressed: 0.6, disabled: 0.45 };
 
+/** Outlines a raised surface in the dark theme, where a shadow is invisible. */
+const LIGHT_EDGE = '0 0 0 1px rgba(255, 255, 255, 0.12)';
+
 /** Values for the `boxShadow` style. */
 export const shadow = {
-  card: '0 1px 3px rgba(17, 17, 20, 0.08), 0 0 0 0.5px rgba(17, 17, 20, 0.05)',
-  floating: '0 2px 10px rgba(17, 17, 20, 0.18)',
-  sheet: '0 -2px 16px rgba(17, 17, 20, 0.14)',
+  card: '0 1px 3px rgba(17, 17, 20, 0.08), 0 0 0 1px rgba(17, 17, 20, 0.04)',
+  floating: `0 2px 10px rgba(17, 17, 20, 0.18), ${LIGHT_EDGE}`,
+  sheet: `0 -2px 16px rgba(17, 17, 20, 0.14), ${LIGHT_EDGE}`,
 };
 
 export const typography = {

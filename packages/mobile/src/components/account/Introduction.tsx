@@ -1,11 +1,9 @@
 // The large heading and the sentence that open a sign-up or onboarding page.
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { Text } from '../Text';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface IntroductionProps {
   title: string;
@@ -13,7 +11,7 @@ interface IntroductionProps {
 }
 
 export function Introduction({ title, message }: IntroductionProps) {
-  const isNarrow = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.introduction}>
       <Text

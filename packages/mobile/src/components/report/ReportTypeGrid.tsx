@@ -2,6 +2,7 @@
 import { View } from 'react-native';
 
 import { INCIDENT_LABELS, INCIDENT_TYPES } from '../../helpers/incidentLabels';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Schemas } from '../../services/schemas';
 import { createStyles, radius, spacing, touchTarget } from '../../theme';
 import { IncidentIcon } from '../IncidentIcon';
@@ -15,6 +16,7 @@ interface ReportTypeGridProps {
 
 export function ReportTypeGrid({ isCompact, onSelect }: ReportTypeGridProps) {
   const styles = useStyles();
+  const labelVariant = useIsNarrowScreen() ? 'bodyStrong' : 'headline';
   return (
     <View style={styles.grid}>
       {INCIDENT_TYPES.map((type, index) => (
@@ -30,7 +32,7 @@ export function ReportTypeGrid({ isCompact, onSelect }: ReportTypeGridProps) {
         >
           <IncidentIcon type={type} size={isCompact ? 40 : 58} />
           <Text
-            variant={index === 0 ? 'title' : 'headline'}
+            variant={index === 0 ? 'title' : labelVariant}
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -11,6 +11,7 @@ import {
   formatMinutes,
 } from '../../helpers/format';
 import { describeDelay, hasReliableEstimate } from '../../helpers/routeRanking';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Schemas } from '../../services/schemas';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';
@@ -43,6 +44,10 @@ export function RouteCard({
   isSelected,
 }: RouteCardProps) {
   const isApproximate = !hasReliableEstimate(route);
+  const isNarrow = useIsNarrowScreen();
+  // "Fewer than 3 today" is not worth a line of its own.
+  const isDriverCountShown =
+    !isCompact && (!!route.driversToday || !(isApproximate || isNarrow));
   const incidentsLabel =
     route.incidentCount > 0
       ? formatCount(route.incidentCount, 'incident')
@@ -91,7 +96,7 @@ export function RouteCard({
         {isApproximate && (
           <Detail icon={CircleDashed} text={LIMITED_DATA_LABEL} />
         )}
-        {!isCompact && (!isApproximate || !!route.driversToday) && (
+        {isDriverCountShown && (
           <Detail
             icon={Users}
             text={`${formatDriverCount(route.driversToday)} today`}

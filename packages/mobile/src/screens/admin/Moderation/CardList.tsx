@@ -1,11 +1,10 @@
 // A query's items as a list of cards, with its loading, empty, error and offline states.
-import { FlashList } from '@shopify/flash-list';
 import type {
   UseInfiniteQueryResult,
   UseQueryResult,
 } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState, OfflineBanner, SkeletonCards } from '../../../components';
@@ -54,7 +53,7 @@ export function CardList<Item>({
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => renderCard(item)}
@@ -67,8 +66,6 @@ export function CardList<Item>({
         paddingHorizontal: spacing.lg,
         paddingBottom: insets.bottom + spacing.lg,
       }}
-      // New items arrive at the top and must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={refresh}
       onEndReached={loadNextPage}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Button, EmptyState } from '../../../components';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useHomeAndWork } from '../../../hooks/usePlaces';
 import { useStackNavigation } from '../../../navigation/stack';
 import { spacing, useTheme } from '../../../theme';
@@ -42,9 +43,10 @@ export function NoRoutes() {
 
 function RouteIllustration() {
   const { colors } = useTheme();
+  const scale = useIsNarrowScreen() ? 0.7 : 1;
   return (
     <View aria-hidden>
-      <Svg width={240} height={160} viewBox="0 0 240 160">
+      <Svg width={240 * scale} height={160 * scale} viewBox="0 0 240 160">
         <Rect width={240} height={160} rx={22} fill={colors.card} />
         <Path
           d="M0 40h240M0 80h240M0 120h240M48 0v160M96 0v160M144 0v160M192 0v160"

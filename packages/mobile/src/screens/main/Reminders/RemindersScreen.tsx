@@ -11,6 +11,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
+import { ExactAlarmNotice } from '../../../components/ExactAlarmNotice';
 import { useUser } from '../../../context/AuthContext';
 import { usePlatform } from '../../../context/PlatformContext';
 import { usePermission } from '../../../hooks/usePermission';
@@ -108,7 +109,8 @@ export function RemindersScreen({
         updatedAtMs={remindersQuery.dataUpdatedAt}
         subject="Reminders"
       />
-      {renderBlockedNotice()}
+      {renderBlockedNotice() ??
+        (!!remindersQuery.data?.length && <ExactAlarmNotice />)}
       <QueryState query={routesQuery}>
         {routes => (
           <QueryState query={remindersQuery}>

@@ -67,7 +67,9 @@ export function WaypointList({ plan }: WaypointListProps) {
             onPress={() => setSearchTarget(index)}
             style={styles.field}
           >
-            <WaypointMark index={index} waypointCount={slots.length} />
+            <View style={styles.mark}>
+              <WaypointMark index={index} waypointCount={slots.length} />
+            </View>
             <Text
               variant={label ? 'bodyStrong' : 'body'}
               color={label ? 'text' : 'textSecondary'}
@@ -147,7 +149,8 @@ const useStyles = createStyles(colors => ({
     minHeight: ROW_HEIGHT,
     paddingLeft: 14,
   },
-  label: { flex: 1 },
+  mark: { width: 18, alignItems: 'center' },
+  label: { flex: 1, paddingVertical: 6 },
   // The swap button straddles the line between the two rows that it swaps.
   separator: {
     flexDirection: 'row',
