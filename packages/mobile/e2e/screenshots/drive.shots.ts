@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../src/helpers/time';
 import { expect, test } from '../support';
+import { driveStretch } from '../support/communitySteps';
 import {
   reportAsAnotherDriver,
   skipAhead,
@@ -24,6 +25,29 @@ test('drive with alerts', async ({ page, phone, car, user, backend }) => {
   await page.getByRole('switch', { name: 'Mute audio' }).click();
   await skipAhead({ phone, car }, route, 13.6, MINUTE_MS);
   await phone.takeScreenshots('drive-two-alerts-muted');
+});
+
+test('drive behind other drivers', async ({
+  page,
+  phone,
+  car,
+  user,
+  backend,
+}) => {
+  const route = await user.createRoute();
+  await backend.setRushHourTraffic(route);
+  await driveStretch(backend, route, { driverCount: 7, fromMi: 5, mph: 14 });
+  for (let count = 0; count < 4; count++)
+    await reportAsAnotherDriver(backend, route, 5.4);
+  await startDrive({ page, phone, car, user }, route, 4.2);
+  await car.setSpeed(58);
+  await phone.fastForward(2 * SECOND_MS);
+  await expect(page.getByText('7 drivers ahead')).toBeVisible();
+  await phone.takeScreenshots('drive-drivers-ahead');
+
+  await getButton(page, 'Report').click();
+  await getButton(page, 'Weather hazard').hover();
+  await phone.takeScreenshots('report-sheet-moving');
 });
 
 test('drive after passing an incident', async ({

@@ -75,7 +75,8 @@ function describeHeadline(
           headline.isFinalStretch
             ? 'Rest of the way'
             : `Next ${LOOKAHEAD_MI} miles`,
-          `updated ${headline.dataAge}`
+          // Offline, the status pill gives the time of the last update.
+          !isOffline && `updated ${headline.dataAge}`
         ),
       };
     case 'noData':
