@@ -75,8 +75,7 @@ function describeHeadline(
           headline.isFinalStretch
             ? 'Rest of the way'
             : `Next ${LOOKAHEAD_MI} miles`,
-          // Offline, the status pill gives the time of the last update.
-          !isOffline && `updated ${headline.dataAge}`
+          `updated ${headline.dataAge}`
         ),
       };
     case 'noData':
