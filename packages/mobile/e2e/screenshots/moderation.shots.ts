@@ -43,6 +43,8 @@ test('moderation', async ({ page, phone, backend, user }) => {
   await expandSheet(page, page.getByText('Flagged as'));
   await phone.takeScreenshots('moderation-case-reporter');
 
+  // A change of screen size lowers the sheet again.
+  await expandSheet(page, page.getByText('Flagged as'));
   await getButton(page, 'Suspend user').click();
   await phone.takeScreenshots('moderation-suspend');
   await confirmDialog(page, 'Suspend');

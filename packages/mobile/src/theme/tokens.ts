@@ -33,6 +33,13 @@ export const typography = {
     fontWeight: '700',
     letterSpacing: -0.8,
   },
+  /** Replaces `largeTitle` for a sentence on a narrow screen. */
+  mediumTitle: {
+    fontSize: 26,
+    lineHeight: 31,
+    fontWeight: '700',
+    letterSpacing: -0.6,
+  },
   title: {
     fontSize: 22,
     lineHeight: 28,

@@ -14,11 +14,7 @@ export function Introduction({ title, message }: IntroductionProps) {
   const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.introduction}>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        style={isNarrow && styles.narrowTitle}
-      >
+      <Text role="heading" variant={isNarrow ? 'mediumTitle' : 'largeTitle'}>
         {title}
       </Text>
       <Text color="textSecondary">{message}</Text>
@@ -28,5 +24,4 @@ export function Introduction({ title, message }: IntroductionProps) {
 
 const styles = StyleSheet.create({
   introduction: { gap: 6, marginBottom: spacing.sm },
-  narrowTitle: { fontSize: 26, lineHeight: 31 },
 });

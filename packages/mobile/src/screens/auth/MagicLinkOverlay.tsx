@@ -128,9 +128,7 @@ function Redemption({ token, onClose }: RedemptionProps) {
       ]}
     >
       {renderContent()}
-      {!redemption.isPending && (
-        <Button label="Go back" variant="tinted" onPress={onClose} />
-      )}
+      {!redemption.isPending && <Button label="Go back" onPress={onClose} />}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { formatDistance, formatDistanceValue } from '../../../helpers/distance';
 import { formatRoadLocation, joinDetails } from '../../../helpers/format';
 import { getIncidentLabel } from '../../../helpers/incidentLabels';
 import { useDriveSelector } from '../../../hooks/useDriveSelector';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { darkTheme, ActiveThemeContext, radius, spacing } from '../../../theme';
 import { driveColors } from '../../../theme/driveColors';
 import { DRIVE_FONT_SCALE, useCardStyles } from './cardStyles';
@@ -21,6 +22,7 @@ interface AlertCardProps {
 
 export function AlertCard({ next, following }: AlertCardProps) {
   const cardStyles = useCardStyles();
+  const isNarrow = useIsNarrowScreen();
   const AudioIcon = useDriveSelector(selectIsMuted) ? VolumeOff : AudioLines;
   const { incident, road, distance, hasAlerted } = next;
   const title = `${getIncidentLabel(incident)} ahead`;
@@ -87,7 +89,7 @@ export function AlertCard({ next, following }: AlertCardProps) {
             </ActiveThemeContext>
           )}
           <Text
-            variant="bodyLarge"
+            variant={isNarrow ? 'body' : 'bodyLarge'}
             color="onAlertCardSecondary"
             numberOfLines={2}
             maxFontSizeMultiplier={DRIVE_FONT_SCALE}

@@ -17,6 +17,7 @@ import {
   useDriveReference,
   useDriveSelector,
 } from '../../../hooks/useDriveSelector';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useRouteCommunity, useRouteSpeeds } from '../../../hooks/useLiveData';
 import { type ColorName, spacing } from '../../../theme';
@@ -49,6 +50,7 @@ export function StatusPill() {
 function RouteStatusPill({ route }: { route: Route }) {
   const status = useDriveSelector(selectStatus);
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowScreen();
   const community = useRouteCommunity(route.id).data;
   const speeds = useRouteSpeeds(route).data;
   if (!status || status.hasPrompt) return null;
@@ -90,7 +92,8 @@ function RouteStatusPill({ route }: { route: Route }) {
     const speed = `${isSlowing ? 'slowing to' : 'moving at'} ${formatMph(ahead.mph)}`;
     return (
       <Pill
-        icon={Users}
+        // Wrapped text would displace the lookahead strip.
+        icon={isNarrow ? undefined : Users}
         color="action"
         text={joinDetails(`${formatDrivers(ahead.drivers)} ahead`, speed)}
       />
@@ -102,7 +105,7 @@ function RouteStatusPill({ route }: { route: Route }) {
 }
 
 interface PillProps {
-  icon: LucideIcon;
+  icon: LucideIcon | undefined;
   color: ColorName;
   text: string;
 }
@@ -110,7 +113,7 @@ interface PillProps {
 function Pill({ icon, color, text }: PillProps) {
   return (
     <Row style={[useCardStyles().floating, styles.pill]}>
-      <Icon icon={icon} size={18} color={color} />
+      {icon && <Icon icon={icon} size={18} color={color} />}
       <Text
         variant="bodyStrong"
         isNumeric

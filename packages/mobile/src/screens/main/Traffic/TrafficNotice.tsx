@@ -46,7 +46,7 @@ export function TrafficNotice({ query, onShowMetro }: TrafficNoticeProps) {
       />
     );
   }
-  if (isDenied) return <LocationDeniedNotice purpose="report what you see" />;
+  if (isDenied) return <LocationDeniedNotice purpose="send a report" />;
   if (!query.data?.isOfficialDataDelayed) return null;
   return (
     <Notice

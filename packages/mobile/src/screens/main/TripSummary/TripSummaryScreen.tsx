@@ -21,6 +21,7 @@ import { joinDetails } from '../../../helpers/format';
 import { decodePolyline, measureLine } from '../../../helpers/polyline';
 import { formatTime, SECOND_MS } from '../../../helpers/time';
 import type { TripSummary } from '../../../drive/tripSummary';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { ScreenProps } from '../../../navigation/types';
 import type { MapPadding } from '../../../platform';
 import { getTripQuery } from '../../../services/trips';
@@ -37,6 +38,7 @@ export function TripSummaryScreen({
   route,
 }: ScreenProps<'TripSummary'>) {
   const { tripId } = route.params;
+  const isNarrow = useIsNarrowScreen();
   const summary = useDriveSession().getSummary(tripId);
   const { data: detail } = useQuery({
     ...getTripQuery(useApi(), tripId),
@@ -61,7 +63,7 @@ export function TripSummaryScreen({
             ending.replaceAll(' ', NO_BREAK_SPACE)
           )}
         </Text>
-        <Text role="heading" variant="largeTitle">
+        <Text role="heading" variant={isNarrow ? 'mediumTitle' : 'largeTitle'}>
           {describeTripTime(summary)}
         </Text>
       </View>
