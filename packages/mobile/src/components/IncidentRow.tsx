@@ -20,6 +20,7 @@ export function IncidentRow({ incident, ...rowProps }: IncidentRowProps) {
       }
       title={joinDetails(getIncidentLabel(incident), formatRoad(incident.road))}
       subtitle={joinDetails(
+        incident.road.roadClass === 'ramp' && !incident.isClosure && 'Ramp',
         incident.road.crossStreet,
         incident.source === 'public'
           ? 'Official report'

@@ -45,6 +45,7 @@ test.each([
     }),
     'I-10 West at Ray Rd',
   ],
+  [formatRoadLocation({ name: 'US 60', roadClass: 'ramp' }), 'US 60 ramp'],
 ])('"%s" is the expected display text "%s"', (actual, expected) => {
   expect(actual).toBe(expected);
 });

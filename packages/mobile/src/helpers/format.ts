@@ -67,11 +67,10 @@ export function formatRoad(road: Schemas['Road']): string {
     : road.name;
 }
 
-/** "I-10 West at Baseline Rd" */
+/** "I-10 West at Baseline Rd" or "I-10 West ramp at Baseline Rd" */
 export function formatRoadLocation(road: Schemas['Road']): string {
-  return road.crossStreet
-    ? `${formatRoad(road)} at ${road.crossStreet}`
-    : formatRoad(road);
+  const name = formatRoad(road) + (road.roadClass === 'ramp' ? ' ramp' : '');
+  return road.crossStreet ? `${name} at ${road.crossStreet}` : name;
 }
 
 /** "4:05" or "1:04:05" */
