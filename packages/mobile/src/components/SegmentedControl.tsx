@@ -57,7 +57,13 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.fillStrong,
   },
-  target: { flex: 1, minHeight: touchTarget.standard, padding: 3 },
+  // A longer label takes a wider share, so that large text is not truncated.
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: touchTarget.standard,
+    padding: 3,
+  },
   option: {
     flexGrow: 1,
     flexDirection: 'row',
