@@ -47,7 +47,7 @@ test('acceptance check 5: Compare marks the route without red traffic as best', 
   await expect(getButton(page, 'Drive Price Freeway')).toBeVisible();
 });
 
-test('acceptance check 10: a cold start offline shows cached routes and when they were updated', async ({
+test('a cold start offline shows cached routes and when they were updated', async ({
   page,
   phone,
   user,
