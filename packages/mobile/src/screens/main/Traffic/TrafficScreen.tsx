@@ -22,7 +22,7 @@ import { useRegionIncidents } from '../../../hooks/useLiveData';
 import { useRoutes } from '../../../hooks/useRoutes';
 import { useStackNavigation } from '../../../navigation/stack';
 import type { Schemas } from '../../../services/schemas';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, spacing, useTheme } from '../../../theme';
 import {
   clusterIncidents,
   type IncidentCluster,
@@ -40,6 +40,7 @@ const CLUSTER_ZOOM_STEP = 2;
 
 export function TrafficScreen() {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useStackNavigation();
   const { isDenied } = useLocationPermission();
@@ -63,8 +64,8 @@ export function TrafficScreen() {
     listVisibleIncidents(areaIncidents, viewport, selectedType);
   const routes = useRoutes().data;
   const allLines = useMemo(
-    () => [...buildRouteHighlights(routes ?? []), ...lines],
-    [routes, lines]
+    () => [...buildRouteHighlights(routes ?? [], colors), ...lines],
+    [routes, lines, colors]
   );
 
   function moveCamera({ lat, lng }: Point, nextZoom: number) {

@@ -1,24 +1,34 @@
 // The Traffic tab's own lines and markers.
+import { interpolateColor } from 'react-native-reanimated';
+
 import { buildIncidentMarkers } from '../../../components';
 import { formatCount } from '../../../helpers/format';
 import { decodePolyline } from '../../../helpers/polyline';
 import type { MapLine, MapMarker } from '../../../platform';
 import type { Schemas } from '../../../services/schemas';
+import type { Colors } from '../../../theme';
 import { ClusterMarker } from './ClusterMarker';
 import type { IncidentCluster } from './clusterIncidents';
 
-const HIGHLIGHT_WIDTH = 15;
-/** The alpha channel of a highlight, appended to the route's `#RRGGBB`. */
-const HIGHLIGHT_ALPHA = '4D';
+const HIGHLIGHT_WIDTH = 14;
+/** The share of the route's color in a highlight. Translucent bands would blotch where they overlap. */
+const HIGHLIGHT_TINT = 0.5;
 
-/** Draws each saved route as a wide, translucent band beneath the traffic. */
+/** Draws each saved route as a wide, pale band beneath the traffic. */
 export function buildRouteHighlights(
-  routes: readonly Schemas['Route'][]
+  routes: readonly Schemas['Route'][],
+  colors: Colors
 ): MapLine[] {
   return routes.map(route => ({
     id: `route-${route.id}`,
     points: decodePolyline(route.geometry),
-    color: route.color + HIGHLIGHT_ALPHA,
+    color: interpolateColor(
+      HIGHLIGHT_TINT,
+      [0, 1],
+      [colors.mapBackground, route.color],
+      'RGB',
+      { gamma: 1 }
+    ),
     width: HIGHLIGHT_WIDTH,
   }));
 }
