@@ -84,7 +84,7 @@ func (s *Service) findRoutePath(ctx context.Context, userID, routeID uuid.UUID) 
 	if err != nil {
 		return "", roadgraph.Path{}, err
 	}
-	path, err := s.routes.FindPath(ctx, userID, routeID)
+	path, err := s.routes.LoadPath(ctx, &savedRoute)
 	return savedRoute.Name, path, err
 }
 

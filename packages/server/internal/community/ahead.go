@@ -60,10 +60,9 @@ func (s *Service) getPositions() positionIndex {
 func listDriversAhead(route countedRoute, positions positionIndex, viewer traffic.Pseudonym) []api.DriversAhead {
 	histograms := make([]speedHistogram, int(route.lengthMi)+1)
 	for _, span := range route.spans {
-		mile := int(span.offsetMi + span.lengthMi/2)
 		for _, position := range positions[span.segmentID] {
 			if position.driver != viewer {
-				histograms[mile].addDriver(position.mph)
+				histograms[span.mile].addDriver(position.mph)
 			}
 		}
 	}

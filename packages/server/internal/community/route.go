@@ -17,9 +17,12 @@ type countedRoute struct {
 	lengthMi   float64
 }
 
+// countedSpan is small, because every subscribed driver holds a route of them.
 type countedSpan struct {
-	segmentID          string
-	offsetMi, lengthMi float64
+	segmentID string
+	// mile is the whole mile of the route that has the span's middle.
+	mile     int32
+	lengthMi float32
 }
 
 func newCountedRoute(path roadgraph.Path) countedRoute {
@@ -29,7 +32,7 @@ func newCountedRoute(path roadgraph.Path) countedRoute {
 	for _, span := range path.Spans {
 		if isCounted(span) && !isListed[span.Segment] {
 			isListed[span.Segment] = true
-			route.spans = append(route.spans, countedSpan{span.Segment.ID, span.OffsetMi, span.LengthMi})
+			route.spans = append(route.spans, countedSpan{span.Segment.ID, int32(span.OffsetMi + span.LengthMi/2), float32(span.LengthMi)})
 			countedMi += span.LengthMi
 		}
 	}

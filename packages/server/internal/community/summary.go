@@ -136,7 +136,7 @@ func (d *dailySummary) fillTallies(tallies []tally, route countedRoute) {
 			tally.quarterBits[visit.quarter/32] |= 1 << (visit.quarter % 32)
 			if tally.spanNumber != spanNumber {
 				tally.spanNumber = spanNumber
-				tally.drivenMi += float32(span.lengthMi)
+				tally.drivenMi += span.lengthMi
 			}
 		}
 	}

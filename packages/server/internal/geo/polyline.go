@@ -28,7 +28,9 @@ func EncodePolyline(line []Point) string {
 
 // DecodePolyline decodes a polyline of precision 5 and rejects coordinates out of range.
 func DecodePolyline(encoded string) ([]Point, error) {
-	coordinates, _, err := polyline.Codec{Dim: 2, Scale: polylineScale}.DecodeFlatCoords(nil, []byte(encoded))
+	// A coordinate of a road takes about two bytes.
+	buffer := make([]float64, 0, len(encoded)/2)
+	coordinates, _, err := polyline.Codec{Dim: 2, Scale: polylineScale}.DecodeFlatCoords(buffer, []byte(encoded))
 	if err != nil {
 		return nil, fmt.Errorf("decode polyline: %w", err)
 	}

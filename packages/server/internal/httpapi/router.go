@@ -23,7 +23,7 @@ const (
 	MaxAnonymousBodyBytes = 8 << 10
 
 	// maxHeaderBytes is the size of the read buffer that every open socket keeps.
-	maxHeaderBytes = 8 << 10
+	maxHeaderBytes = 4 << 10
 	requestTimeout = 30 * time.Second
 	readTimeout    = time.Minute
 	writeTimeout   = time.Minute

@@ -30,12 +30,14 @@ var (
 		fmt.Sprintf("A socket may hold %d channels and %d segment ids.", MaxChannelCount, MaxSegmentCount))
 )
 
-// channel is a parsed channel name. One of segmentIDs, region and routeID is set.
+// channel is a parsed channel name. One of segmentList, region and routeID is set.
 type channel struct {
-	name       string
-	segmentIDs []string
-	region     string
-	routeID    *uuid.UUID
+	name string
+	// segmentList is the comma-separated part of name. A slice of ids would triple its memory.
+	segmentList  string
+	segmentCount int
+	region       string
+	routeID      *uuid.UUID
 	// watch is set while routeID is subscribed.
 	watch *community.Watch
 }
@@ -50,7 +52,7 @@ func parseChannel(name string) (*channel, error) {
 		segmentIDs := strings.Split(argument, ",")
 		isTooLong := func(segmentID string) bool { return len(segmentID) > maxSegmentIDLength }
 		if segmentListPattern.MatchString(argument) && !slices.ContainsFunc(segmentIDs, isTooLong) {
-			return &channel{name: name, segmentIDs: segmentIDs}, nil
+			return &channel{name: name, segmentList: argument, segmentCount: len(segmentIDs)}, nil
 		}
 	case "incidents":
 		if region.IsValidName(argument) {
@@ -88,10 +90,10 @@ func (c *connection) subscribe(ctx context.Context, added channel) error {
 	state.mutex.Lock()
 	defer state.mutex.Unlock()
 	if _, isHeld := state.channels[added.name]; !isHeld {
-		if len(state.channels) >= MaxChannelCount || state.segmentCount+len(added.segmentIDs) > MaxSegmentCount {
+		if len(state.channels) >= MaxChannelCount || state.segmentCount+added.segmentCount > MaxSegmentCount {
 			return errTooManySubscriptions
 		}
-		state.segmentCount += len(added.segmentIDs)
+		state.segmentCount += added.segmentCount
 	}
 	state.channels[added.name] = added
 	if added.region != "" {
@@ -117,7 +119,7 @@ func (c *connection) unsubscribeAll() {
 func (c *connection) unsubscribeLocked(name string) {
 	removed := c.subscriptions.channels[name]
 	delete(c.subscriptions.channels, name)
-	c.subscriptions.segmentCount -= len(removed.segmentIDs)
+	c.subscriptions.segmentCount -= removed.segmentCount
 	if removed.region != "" {
 		c.hub.regions.remove(removed.region, c.outbox)
 	}

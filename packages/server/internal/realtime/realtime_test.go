@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -35,7 +36,7 @@ func FuzzParseRequest(f *testing.F) {
 			reparsed, err := parseChannel(request.subscribe.name)
 			require.NoError(t, err)
 			require.Equal(t, request.subscribe, reparsed)
-			require.NotContains(t, reparsed.segmentIDs, "")
+			require.Len(t, strings.FieldsFunc(reparsed.segmentList, func(r rune) bool { return r == ',' }), reparsed.segmentCount)
 		}
 	})
 }
@@ -101,7 +102,7 @@ func TestSpeedIsPushedOnlyWhenItDiffersEnoughFromTheLastPush(t *testing.T) {
 				log.record(map[string]speedChange{"a": update})
 			}
 
-			changed, _ := log.listChanges(map[string]channel{"first": {segmentIDs: []string{"a"}}}, since)
+			changed, _ := log.listChanges(map[string]channel{"first": {segmentList: "a"}}, since)
 			assert.Len(t, changed, testCase.expectedCount)
 		})
 	}
@@ -109,7 +110,7 @@ func TestSpeedIsPushedOnlyWhenItDiffersEnoughFromTheLastPush(t *testing.T) {
 
 func TestSpeedChangesCoalescePerSubscribedSegment(t *testing.T) {
 	log := speedChangeLog{changes: map[string]speedChange{}}
-	channels := map[string]channel{"first": {segmentIDs: []string{"a", "b"}}, "second": {segmentIDs: []string{"b", "c"}}}
+	channels := map[string]channel{"first": {segmentList: "a,b"}, "second": {segmentList: "b,c"}}
 	log.record(map[string]speedChange{"a": {mph: 60}})
 	since := log.getRevision()
 	log.record(map[string]speedChange{"b": {mph: 60}, "unsubscribed": {mph: 60}})

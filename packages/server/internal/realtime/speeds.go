@@ -3,6 +3,7 @@ package realtime
 import (
 	"math"
 	"slices"
+	"strings"
 	"sync"
 
 	"covey.app/server/internal/api"
@@ -71,7 +72,7 @@ func (l *speedChangeLog) listChanges(channels map[string]channel, since uint64) 
 		return nil, since
 	}
 	for _, channel := range channels {
-		for _, segmentID := range channel.segmentIDs {
+		for segmentID := range strings.SplitSeq(channel.segmentList, ",") {
 			if l.changes[segmentID].revision > since {
 				segmentIDs = append(segmentIDs, segmentID)
 			}

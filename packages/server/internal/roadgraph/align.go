@@ -19,7 +19,7 @@ func (n *Network) AlignPath(geometry []geo.Point, segmentIDs []string) (Path, er
 		}
 		segments[index] = segment
 	}
-	path := Path{Geometry: slices.Compact(slices.Clone(geometry))}
+	path := Path{Geometry: slices.Compact(slices.Clone(geometry)), Spans: make([]Span, 0, len(segments))}
 	if len(path.Geometry) < 2 {
 		return Path{}, ErrGeometryMismatch
 	}

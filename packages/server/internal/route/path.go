@@ -22,7 +22,7 @@ func (s *Service) FindPath(ctx context.Context, userID, routeID uuid.UUID) (road
 	if err != nil {
 		return roadgraph.Path{}, err
 	}
-	return s.loadPath(ctx, &route)
+	return s.LoadPath(ctx, &route)
 }
 
 // RematchRoutes moves every route of an older road network to the current one.
@@ -35,16 +35,16 @@ func (s *Service) RematchRoutes(ctx context.Context) error {
 			return err
 		}
 		for _, route := range routes {
-			if _, err := s.loadPath(ctx, &route); err != nil {
+			if _, err := s.LoadPath(ctx, &route); err != nil {
 				return err
 			}
 		}
 	}
 }
 
-// loadPath returns the route's path on the current network. A route of another network is
+// LoadPath returns the route's path on the current network. A route of another network is
 // rematched first, so no answer waits for RematchRoutes.
-func (s *Service) loadPath(ctx context.Context, route *Route) (roadgraph.Path, error) {
+func (s *Service) LoadPath(ctx context.Context, route *Route) (roadgraph.Path, error) {
 	network := s.deps.Roads.Current()
 	if route.NetworkVersion != network.Version {
 		return s.rematchRoute(ctx, network, route)
