@@ -21,7 +21,7 @@ const HeartbeatInterval = 20 * time.Second
 const (
 	// updateInterval is the period at which a connection sends what has changed. Each has its own
 	// ticker, which spreads the work of many clients evenly.
-	updateInterval = 2 * time.Second
+	updateInterval = 3 * time.Second
 	// A phone's socket library answers a ping frame even while the app's timers are frozen.
 	pingInterval = 25 * time.Second
 	readTimeout  = 60 * time.Second

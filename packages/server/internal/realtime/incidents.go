@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"runtime"
 	"slices"
 	"sync"
 
@@ -9,6 +10,10 @@ import (
 	"covey.app/server/internal/incident"
 	"covey.app/server/internal/region"
 )
+
+// publishBatchSize is the number of writers that publish wakes before it yields to them. Thousands
+// of runnable writers would delay every request that arrives meanwhile.
+const publishBatchSize = 32
 
 // PublishIncident sends a change to the subscribers of every region that the incident touches.
 func (h *Hub) PublishIncident(change incident.Change) {
@@ -69,10 +74,14 @@ func (x *regionIndex) remove(name string, subscriber *outbox) {
 func (x *regionIndex) publish(names []string, message []byte) {
 	x.mutex.RLock()
 	defer x.mutex.RUnlock()
+	addedCount := 0
 	for index, name := range names {
 		for subscriber := range x.subscribers[name] {
 			if !slices.ContainsFunc(names[:index], func(earlier string) bool { return x.subscribers[earlier][subscriber] }) {
 				subscriber.add(message)
+				if addedCount++; addedCount%publishBatchSize == 0 {
+					runtime.Gosched()
+				}
 			}
 		}
 	}

@@ -9,8 +9,13 @@ import (
 	"covey.app/server/internal/roadgraph"
 )
 
-// customizeInterval is the least time between the starts of two customizations.
-const customizeInterval = 500 * time.Millisecond
+const (
+	// customizeInterval is the least time between the starts of two customizations.
+	customizeInterval = 500 * time.Millisecond
+	// pauseFactor times a customization's duration passes before the next, so that a busy node
+	// spends at most a fifth of a core on them.
+	pauseFactor = 4
+)
 
 // Router keeps a Planner current with the network and the live conditions.
 type Router struct {
@@ -55,12 +60,13 @@ func (r *Router) Run(ctx context.Context) {
 			return
 		case <-r.changes:
 		}
-		intervalElapsed := time.After(customizeInterval)
+		startedAt := time.Now()
 		r.applyConditions()
+		elapsed := time.Since(startedAt)
 		select {
 		case <-ctx.Done():
 			return
-		case <-intervalElapsed:
+		case <-time.After(max(customizeInterval-elapsed, pauseFactor*elapsed)):
 		}
 	}
 }
