@@ -21,15 +21,15 @@ func (a *Ad) applyInput(input api.AdInput, network *roadgraph.Network) error {
 	a.applyCreative(input, fieldErrors)
 	a.applySchedule(input, fieldErrors)
 
-	targets, isKnown := resolveTargets(network, input, a.Targets)
+	targets, targetErr := resolveTargets(network, input, a.Targets)
 	a.setTargets(targets, network.Version)
 	targetField := fieldSegmentIDs
 	if input.Targets != nil {
 		targetField = "targets"
 	}
 	switch {
-	case !isKnown:
-		fieldErrors[targetField] = messageUnknownRoad
+	case targetErr != nil:
+		fieldErrors[targetField] = targetErr.Message
 	case len(a.SegmentIDs) == 0:
 		fieldErrors[targetField] = "Add at least one road."
 	case len(a.SegmentIDs) > MaxSegmentCount:

@@ -51,14 +51,33 @@ func compareCandidates(a, b candidate) int {
 	return cmp.Or(compareRanks(a.match.rank, b.match.rank), cmp.Compare(a.userCount, b.userCount))
 }
 
-// rankAhead ranks the spans of path that start at or after progressMi.
-func rankAhead(routeName string, path roadgraph.Path, progressMi float64) []rankedSegments {
-	var result []rankedSegments
-	for _, span := range path.Spans {
-		distanceMi := span.OffsetMi - progressMi
-		if span.Segment == nil || distanceMi < 0 {
+// listSpansAfter returns the spans that follow segmentID. There are none for a probe that is off
+// the route, or whose segments were discarded near the route's ends.
+func listSpansAfter(spans []roadgraph.Span, segmentID string) []roadgraph.Span {
+	for index, span := range slices.Backward(spans) {
+		if span.Segment != nil && span.Segment.ID == segmentID {
+			return spans[index+1:]
+		}
+	}
+	return nil
+}
+
+// skipReachableSpans drops the leading spans that a car at free-flow speed enters within duration.
+func skipReachableSpans(spans []roadgraph.Span, duration time.Duration) []roadgraph.Span {
+	for hours := duration.Hours(); hours > 0 && len(spans) > 0; spans = spans[1:] {
+		hours -= spans[0].LengthMi / spans[0].FreeFlowMph()
+	}
+	return spans
+}
+
+// rankAhead ranks spans by their distance from the first.
+func rankAhead(routeName string, spans []roadgraph.Span) []rankedSegments {
+	result := make([]rankedSegments, 0, len(spans))
+	for _, span := range spans {
+		if span.Segment == nil {
 			continue
 		}
+		distanceMi := span.OffsetMi - spans[0].OffsetMi
 		tier := tierPreferredDistance
 		if distanceMi < preferredMinDistanceMi {
 			tier = tierNear
@@ -72,7 +91,7 @@ func rankAhead(routeName string, path roadgraph.Path, progressMi float64) []rank
 
 // rankRoute gives every span of path the same rank.
 func rankRoute(routeName string, path roadgraph.Path) []rankedSegments {
-	var result []rankedSegments
+	result := make([]rankedSegments, 0, len(path.Spans))
 	for _, span := range path.Spans {
 		if span.Segment != nil {
 			result = append(result, rankSpan(routeName, span, api.AdReasonBasisSavedRoute, rank{}))

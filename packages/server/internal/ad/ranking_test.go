@@ -45,7 +45,7 @@ func TestDriveRanksOneToFiveMilesAheadFirstAndDropsPassedTargets(t *testing.T) {
 		buildRunningAd("two miles, and passed", getIDAt(0.2), getIDAt(3.2)),
 	}
 
-	actual := listRankedTitles(ads, rankAhead("Commute", path, 1))
+	actual := listRankedTitles(ads, rankAhead("Commute", listSpansAfter(path.Spans, getIDAt(0.7))))
 
 	require.Equal(t, []string{"two miles, and passed", "four miles", "under a mile", "seven miles"}, actual)
 }

@@ -57,5 +57,5 @@ func matchTarget(network *roadgraph.Network, target api.AdTarget) ([]string, err
 		}
 		segmentIDs = append(segmentIDs, mapmatch.Rematch(network, points).SegmentIDs()...)
 	}
-	return removeDuplicates(segmentIDs), nil
+	return findTargetableSegments(network, segmentIDs).listIDs(), nil
 }

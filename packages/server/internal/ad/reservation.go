@@ -73,9 +73,11 @@ func (s *Service) reserveBest(ctx context.Context, ads *catalog, candidates []ca
 
 // releaseExpiredDeliveries frees reserved shares by deleting their rows. Limits
 // count every remaining row, so they hold even when the nodes' clocks disagree.
+// The commit skips the disk flush: a release lost in a crash is repeated by the next request.
 func (s *Service) releaseExpiredDeliveries(ctx context.Context, now time.Time) error {
-	err := s.db.WithContext(ctx).Exec(`DELETE FROM ad_deliveries WHERE id = ANY (ARRAY (
-		SELECT id FROM ad_deliveries WHERE expires_at <= ? FOR UPDATE SKIP LOCKED))`, now).Error
+	err := s.db.WithContext(ctx).Exec(`WITH released AS (
+		DELETE FROM ad_deliveries WHERE id = ANY (ARRAY (SELECT id FROM ad_deliveries WHERE expires_at <= ? FOR UPDATE SKIP LOCKED))
+	) SELECT set_config('synchronous_commit', 'off', true)`, now).Error
 	if err != nil {
 		return fmt.Errorf("release expired ad deliveries: %w", err)
 	}

@@ -3,7 +3,7 @@ package ad
 import (
 	"context"
 	"fmt"
-	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +12,7 @@ import (
 	"covey.app/server/internal/account"
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/roadgraph"
+	"covey.app/server/internal/traffic"
 	"covey.app/server/internal/trip"
 )
 
@@ -50,55 +51,47 @@ func (s *Service) rankUserSegments(ctx context.Context, user account.User, reque
 		case request.TripID != nil && (!isDriving || activeTrip.ID != *request.TripID):
 			return nil, nil
 		case request.TripID != nil:
-			return s.rankDrive(ctx, user, activeTrip)
+			return s.rankDrive(ctx, user, activeTrip, now)
 		}
 	}
 	if request.RouteID != nil {
-		routeName, path, err := s.findRoutePath(ctx, user.ID, *request.RouteID)
+		routeName, path, err := s.routes.FindNamedPath(ctx, user.ID, *request.RouteID)
 		return rankRoute(routeName, path), err
 	}
 	return s.rankSavedRoutes(ctx, user.ID, now)
 }
 
-func (s *Service) rankDrive(ctx context.Context, user account.User, activeTrip trip.Trip) ([]rankedSegments, error) {
-	routeName, path, err := s.findRoutePath(ctx, user.ID, activeTrip.RouteID)
+func (s *Service) rankDrive(ctx context.Context, user account.User, activeTrip trip.Trip, now time.Time) ([]rankedSegments, error) {
+	routeName, path, err := s.routes.FindNamedPath(ctx, user.ID, activeTrip.RouteID)
 	if err != nil || !user.SharingEnabled {
 		return rankRoute(routeName, path), err
 	}
 	probe, hasProbe, err := s.progress.FindLastProbe(ctx, user.ID, activeTrip.StartedAt)
-	if err != nil || !hasProbe {
-		return rankAhead(routeName, path, 0), err
+	if err != nil {
+		return nil, err
 	}
-	// A probe from a residential street near either end of the route has no segment, and matches no span.
-	segmentID := probe.GetCurrentSegmentID()
-	index := slices.IndexFunc(path.Spans, func(span roadgraph.Span) bool { return span.Segment != nil && span.Segment.ID == segmentID })
-	if index < 0 || index == len(path.Spans)-1 {
+	spans, silence := path.Spans, now.Sub(activeTrip.StartedAt)
+	if hasProbe {
+		spans, silence = listSpansAfter(spans, probe.GetCurrentSegmentID()), now.Sub(probe.RecordedAt)
+	}
+	// An older probe is no longer in memory, so the driver can be anywhere on the route.
+	if silence > traffic.ProbeWindow {
 		return nil, nil
 	}
-	// The driver is somewhere on that segment, so only what follows it is certainly ahead.
-	return rankAhead(routeName, path, path.Spans[index+1].OffsetMi), nil
-}
-
-func (s *Service) findRoutePath(ctx context.Context, userID, routeID uuid.UUID) (string, roadgraph.Path, error) {
-	savedRoute, err := s.routes.FindRoute(ctx, userID, routeID)
-	if err != nil {
-		return "", roadgraph.Path{}, err
-	}
-	path, err := s.routes.LoadPath(ctx, &savedRoute)
-	return savedRoute.Name, path, err
+	return rankAhead(routeName, skipReachableSpans(spans, silence)), nil
 }
 
 // savedRoutesSQL reads only what ranking needs; a route's geometry is most of its row.
 const savedRoutesSQL = `
-SELECT name, segment_ids, ARRAY (
+SELECT name, array_to_string(segment_ids, ' ') AS segment_ids, ARRAY (
 	SELECT extract(epoch FROM started_at)::bigint FROM trips WHERE route_id = routes.id AND started_at > ?
 ) AS trip_starts FROM routes WHERE user_id = ? ORDER BY created_at, name`
 
 func (s *Service) rankSavedRoutes(ctx context.Context, userID uuid.UUID, now time.Time) ([]rankedSegments, error) {
 	var routes []struct {
 		Name       string
-		SegmentIDs pq.StringArray `gorm:"column:segment_ids;type:text[]"`
-		TripStarts pq.Int64Array  `gorm:"type:bigint[]"`
+		SegmentIDs string        `gorm:"column:segment_ids"`
+		TripStarts pq.Int64Array `gorm:"type:bigint[]"`
 	}
 	if err := s.db.WithContext(ctx).Raw(savedRoutesSQL, now.Add(-habitHistory), userID).Scan(&routes).Error; err != nil {
 		return nil, fmt.Errorf("read routes and trips for ad ranking: %w", err)
@@ -109,7 +102,7 @@ func (s *Service) rankSavedRoutes(ctx context.Context, userID uuid.UUID, now tim
 		for _, unixSeconds := range savedRoute.TripStarts {
 			tripStarts = append(tripStarts, time.Unix(unixSeconds, 0))
 		}
-		matches[index] = rankByHabit(savedRoute.Name, savedRoute.SegmentIDs, tripStarts, now)
+		matches[index] = rankByHabit(savedRoute.Name, strings.Fields(savedRoute.SegmentIDs), tripStarts, now)
 	}
 	return matches, nil
 }

@@ -14,12 +14,13 @@ import (
 	"covey.app/server/internal/roadsearch"
 )
 
-const (
-	fieldSegmentIDs    = "segmentIds"
-	messageUnknownRoad = "One of these roads is no longer on the map. Remove it and pick it again."
-)
+const fieldSegmentIDs = "segmentIds"
 
-var errNoRoadInCircle = apperror.Unprocessable("no_road_nearby", "There’s no main road in that circle. Make it larger or move it.")
+var (
+	errNoRoadInCircle  = apperror.Unprocessable("no_road_nearby", "There’s no main road in that circle. Make it larger or move it.")
+	errUnknownRoad     = apperror.InvalidField(fieldSegmentIDs, "One of these roads is no longer on the map. Remove it and pick it again.")
+	errOnlyResidential = apperror.InvalidField(fieldSegmentIDs, "Ads can’t target residential streets. Pick a main road.")
+)
 
 // FindTargetAround returns the main roads in circle, in both directions.
 func (s *Service) FindTargetAround(circle api.AdCircle) (api.AdTarget, error) {
@@ -51,39 +52,50 @@ func findSegmentsInCircle(network *roadgraph.Network, circle api.AdCircle) roadL
 // DescribeSegments returns one target per road and direction of segmentIDs.
 func (s *Service) DescribeSegments(segmentIDs []string) ([]api.AdTarget, error) {
 	network := s.networks.Current()
-	segments, isComplete := findSegments(network, segmentIDs)
-	if !isComplete {
-		return nil, apperror.InvalidField(fieldSegmentIDs, messageUnknownRoad)
+	segments, err := parseSegmentIDs(network, segmentIDs)
+	if err != nil {
+		return nil, err
 	}
 	return buildRoadTargets(network, segments), nil
 }
 
-// MeasureAudience counts the users with a saved route on segmentIDs. Residential
-// streets are left out, since a route's residential streets reveal a home.
+// MeasureAudience counts the users with a saved route on the targetable ones of segmentIDs.
 func (s *Service) MeasureAudience(ctx context.Context, segmentIDs []string) (api.AdAudience, error) {
-	segments, _ := findSegments(s.networks.Current(), segmentIDs)
-	lengthMi := segments.getLengthMi()
-	segments = slices.DeleteFunc(segments, func(segment *roadgraph.Segment) bool {
-		return segment.Road.Class == api.RoadClassResidential
-	})
+	segments := findTargetableSegments(s.networks.Current(), segmentIDs)
 	var driverCount int
 	err := s.db.WithContext(ctx).Raw(`SELECT count(DISTINCT user_id) FROM routes WHERE segment_ids && ?`,
 		pq.StringArray(segments.listIDs())).Scan(&driverCount).Error
 	if err != nil {
 		return api.AdAudience{}, fmt.Errorf("count audience of %d segments: %w", len(segments), err)
 	}
-	return api.AdAudience{LengthMi: lengthMi, DriverCount: suppressSmallCount(driverCount)}, nil
+	return api.AdAudience{LengthMi: segments.getLengthMi(), DriverCount: suppressSmallCount(driverCount)}, nil
 }
 
-// findSegments returns each known segment once. isComplete is false when an id is unknown.
-func findSegments(network *roadgraph.Network, segmentIDs []string) (segments roadLine, isComplete bool) {
-	uniqueIDs := removeDuplicates(segmentIDs)
-	for _, id := range uniqueIDs {
-		if segment, isFound := network.FindSegment(id); isFound {
+// findTargetableSegments returns each known segment once. Residential streets are left out,
+// because the audience or the results of an ad on one would reveal who lives there.
+func findTargetableSegments(network *roadgraph.Network, segmentIDs []string) roadLine {
+	var segments roadLine
+	for _, id := range removeDuplicates(segmentIDs) {
+		if segment, isFound := network.FindSegment(id); isFound && segment.Road.Class != api.RoadClassResidential {
 			segments = append(segments, segment)
 		}
 	}
-	return segments, len(segments) == len(uniqueIDs)
+	return segments
+}
+
+// parseSegmentIDs is findTargetableSegments for an operator's selection. It refuses an unknown id,
+// and a selection that has only residential streets.
+func parseSegmentIDs(network *roadgraph.Network, segmentIDs []string) (roadLine, *apperror.Error) {
+	for _, id := range segmentIDs {
+		if _, isFound := network.FindSegment(id); !isFound {
+			return nil, errUnknownRoad
+		}
+	}
+	segments := findTargetableSegments(network, segmentIDs)
+	if len(segments) == 0 && len(segmentIDs) > 0 {
+		return nil, errOnlyResidential
+	}
+	return segments, nil
 }
 
 func buildRoadTargets(network *roadgraph.Network, segments roadLine) []api.AdTarget {
@@ -102,19 +114,19 @@ func buildTarget(network *roadgraph.Network, label string, segments roadLine) ap
 	return target
 }
 
-// resolveTargets returns the targets of input, or false when a segment id is unknown.
+// resolveTargets returns the targets of input, or the error of parseSegmentIDs.
 // A target that is unchanged keeps its stored geometry, which a rematch may not have covered.
-func resolveTargets(network *roadgraph.Network, input api.AdInput, storedTargets []api.AdTarget) ([]api.AdTarget, bool) {
+func resolveTargets(network *roadgraph.Network, input api.AdInput, storedTargets []api.AdTarget) ([]api.AdTarget, *apperror.Error) {
 	var targets []api.AdTarget
 	isCovered := map[string]bool{}
 	for _, targetInput := range getValue(input.Targets, nil) {
-		segments, isComplete := findSegments(network, targetInput.SegmentIds)
+		segments, err := parseSegmentIDs(network, targetInput.SegmentIds)
 		storedIndex := slices.IndexFunc(storedTargets, func(stored api.AdTarget) bool {
 			return stored.Label == targetInput.Label && slices.Equal(stored.SegmentIds, targetInput.SegmentIds)
 		})
 		switch {
-		case !isComplete:
-			return nil, false
+		case err != nil:
+			return nil, err
 		case storedIndex >= 0:
 			targets = append(targets, storedTargets[storedIndex])
 		case targetInput.Circle != nil:
@@ -129,7 +141,7 @@ func resolveTargets(network *roadgraph.Network, input api.AdInput, storedTargets
 		}
 	}
 
-	segments, isComplete := findSegments(network, getValue(input.SegmentIds, nil))
+	segments, err := parseSegmentIDs(network, getValue(input.SegmentIds, nil))
 	segments = slices.DeleteFunc(segments, func(segment *roadgraph.Segment) bool { return isCovered[segment.ID] })
-	return append(targets, buildRoadTargets(network, segments)...), isComplete
+	return append(targets, buildRoadTargets(network, segments)...), err
 }

@@ -29,7 +29,7 @@ func (s *Service) DescribeRoutes(ctx context.Context, routes []Route) ([]api.Rou
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	for index, route := range routes {
 		group.Go(func() error {
-			path, err := s.LoadPath(ctx, &route)
+			path, err := s.loadPath(ctx, &route)
 			if err == nil {
 				descriptions[index] = s.describeConditions(route, path, typicalMinByRouteID)
 			}

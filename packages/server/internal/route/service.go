@@ -59,15 +59,15 @@ type Service struct{ deps Dependencies }
 // NewService returns a route service.
 func NewService(deps Dependencies) *Service { return &Service{deps: deps} }
 
-// FindRoute returns one of the user's routes as stored.
+// FindRoute returns one of the user's routes as stored, without SavedGeometry.
 func (s *Service) FindRoute(ctx context.Context, userID, routeID uuid.UUID) (Route, error) {
-	return findRoute(s.deps.DB.WithContext(ctx), userID, routeID)
+	return findRoute(s.deps.DB.WithContext(ctx).Omit("saved_geometry"), userID, routeID)
 }
 
-// ListRoutes returns the user's routes as stored, oldest first.
+// ListRoutes returns the user's routes as stored, without SavedGeometry, oldest first.
 func (s *Service) ListRoutes(ctx context.Context, userID uuid.UUID) ([]Route, error) {
 	var routes []Route
-	err := s.deps.DB.WithContext(ctx).Order("created_at, name").Find(&routes, "user_id = ?", userID).Error
+	err := s.deps.DB.WithContext(ctx).Omit("saved_geometry").Order("created_at, name").Find(&routes, "user_id = ?", userID).Error
 	return routes, err
 }
 

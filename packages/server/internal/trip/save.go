@@ -11,12 +11,24 @@ import (
 	"covey.app/server/internal/api"
 )
 
+// updateOpenTripSQL renews or ends an open trip that stays on its route. That needs no lock or
+// check: the route is the user's, and the user has no other open trip.
+const updateOpenTripSQL = `
+UPDATE trips SET started_at = @StartedAt, last_active_at = @LastActiveAt, ended_at = @EndedAt,
+	actual_min = @ActualMin, distance_mi = @DistanceMi, is_complete = @IsComplete
+WHERE id = @ID AND user_id = @UserID AND route_id = @RouteID AND ended_at IS NULL
+RETURNING ` + columnsWithReportCountSQL
+
 // SaveTrip registers, renews, reroutes or ends a trip. An open trip closes the user's other open
 // trip. A trip that the app has ended is returned unchanged.
 func (s *Service) SaveTrip(ctx context.Context, userID, tripID uuid.UUID, input api.TripInput) (Trip, error) {
 	trip, err := s.parseTrip(userID, tripID, input)
 	if err != nil {
 		return Trip{}, err
+	}
+	var updated Trip
+	if result := s.db.WithContext(ctx).Raw(updateOpenTripSQL, trip).Scan(&updated); result.Error != nil || result.RowsAffected > 0 {
+		return updated, result.Error
 	}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := account.LockUser(tx, userID); err != nil {

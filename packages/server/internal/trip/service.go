@@ -3,6 +3,7 @@ package trip
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"time"
 
@@ -84,12 +85,17 @@ func (s *Service) FindTrip(ctx context.Context, userID, tripID uuid.UUID) (Trip,
 	return trip, err
 }
 
-// FindActive returns the trip that the user is driving, or false when there is none.
+// FindActive returns the ids and the start of the trip that the user is driving, or false when there is none.
 func (s *Service) FindActive(ctx context.Context, userID uuid.UUID) (Trip, bool, error) {
-	var trip Trip
-	result := s.db.WithContext(ctx).
-		Find(&trip, "user_id = ? AND ended_at IS NULL AND last_active_at > ?", userID, s.clock.Now().Add(-IdleTimeout))
-	return trip, result.RowsAffected > 0, result.Error
+	trip := Trip{UserID: userID}
+	err := s.db.WithContext(ctx).
+		Raw("SELECT id, route_id, started_at FROM trips WHERE user_id = ? AND ended_at IS NULL AND last_active_at > ?",
+			userID, s.clock.Now().Add(-IdleTimeout)).
+		Row().Scan(&trip.ID, &trip.RouteID, &trip.StartedAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return Trip{}, false, nil
+	}
+	return trip, err == nil, err
 }
 
 // CloseIdleTrips ends each open trip that was not saved within IdleTimeout.
@@ -113,8 +119,8 @@ func closeOpenTrips(query *gorm.DB) error {
 	return query.Model(&Trip{}).Where("ended_at IS NULL").Update("ended_at", gorm.Expr("last_active_at")).Error
 }
 
-func selectWithReportCount(db *gorm.DB) *gorm.DB {
-	return db.Select(`trips.*, (
-		SELECT count(*) FROM incident_reports WHERE user_id = trips.user_id AND trip_id = trips.id
-	) AS reports_made`)
-}
+const columnsWithReportCountSQL = `trips.*, (
+	SELECT count(*) FROM incident_reports WHERE user_id = trips.user_id AND trip_id = trips.id
+) AS reports_made`
+
+func selectWithReportCount(db *gorm.DB) *gorm.DB { return db.Select(columnsWithReportCountSQL) }

@@ -59,14 +59,18 @@ func TestAdOnTheRouteDrivenAtThisHourComesFirst(t *testing.T) {
 	require.Equal(t, api.AdReasonBasisUsualRoute, evening.Reason.Basis)
 }
 
-// startDriveAt starts a trip whose last probe ended on segmentID, and returns its ad query.
-func startDriveAt(t *testing.T, f adFixture, segmentIDs ...string) string {
-	trip := f.driver.StartTrip(f.route)
-	f.Clock.Advance(3 * time.Minute)
+func storeProbe(t *testing.T, f adFixture, segmentIDs ...string) {
 	pseudonym, err := f.App.Traffic.GetPseudonym(t.Context(), f.driver.User.ID)
 	require.NoError(t, err)
 	probe := traffic.Probe{Driver: pseudonym, SegmentIDs: segmentIDs, Mph: 40, RecordedAt: f.Clock.Now()}
 	require.NoError(t, f.App.Traffic.StoreProbes(t.Context(), []traffic.Probe{probe}))
+}
+
+// startDriveAt starts a trip whose last probe ended on the last of segmentIDs, and returns its ad query.
+func startDriveAt(t *testing.T, f adFixture, segmentIDs ...string) string {
+	trip := f.driver.StartTrip(f.route)
+	f.Clock.Advance(3 * time.Minute)
+	storeProbe(t, f, segmentIDs...)
 	return bannerQuery + "&tripId=" + trip.ID.String()
 }
 
@@ -83,6 +87,28 @@ func TestDriveGetsOnlyTargetsAheadOfItsLastProbe(t *testing.T) {
 	}
 
 	require.Equal(t, []string{"Two miles", "Four miles", "Next block"}, actual)
+}
+
+func TestDriveSkipsTargetsThatItCanHavePassedSinceItsLastProbe(t *testing.T) {
+	f := startAdFixture(t)
+	f.createAd(harness.Object{"title": "Reachable", "segmentIds": []string{f.findSegmentIDAt(3.2)}})
+	f.createAd(harness.Object{"title": "Still ahead", "segmentIds": []string{f.findSegmentIDAt(7.7)}})
+	query := startDriveAt(t, f, f.findSegmentIDAt(1.2))
+
+	f.Clock.Advance(4 * time.Minute)
+
+	require.Equal(t, "Still ahead", requestAd(f.driver, query).Ad.Title)
+}
+
+func TestDriveWithoutARecentProbeGetsNoAd(t *testing.T) {
+	f := startAdFixture(t)
+	f.route = f.driver.CreateRoute("Long way", elliotEast, elliotWest, harness.Downtown)
+	f.createAd(nil)
+	query := startDriveAt(t, f, f.findSegmentIDAt(f.route.LengthMi-1))
+
+	f.Clock.Advance(traffic.ProbeWindow + time.Second)
+
+	require.Nil(t, requestAd(f.driver, query))
 }
 
 func TestProbeWhoseSegmentsWereDiscardedDoesNotPutPassedTargetsAhead(t *testing.T) {
@@ -119,6 +145,7 @@ func TestAudioAdsStartTwoMinutesIntoADriveAndTenMinutesApart(t *testing.T) {
 
 	var actualMinutes []int
 	for minute := range 25 {
+		storeProbe(t, f, f.findSegmentIDAt(0.25*float64(minute)))
 		if delivery := requestAd(f.driver, audioQuery+"&tripId="+trip.ID.String()); delivery != nil {
 			postImpression(f.driver, *delivery).RequireStatus(http.StatusNoContent)
 			actualMinutes = append(actualMinutes, minute)

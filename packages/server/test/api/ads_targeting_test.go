@@ -56,9 +56,10 @@ func TestAdAudienceCountsEachDriverOnceAndIsSuppressedUnderFive(t *testing.T) {
 }
 
 // importElliotRoad replaces the network with one street that is a few meters north of the old one.
-func importElliotRoad(t *testing.T, f adFixture) {
+// highway is its OpenStreetMap class.
+func importElliotRoad(t *testing.T, f adFixture, highway string) {
 	builder := roadgraphtest.NewSourceBuilder()
-	builder.AddWay(map[string]string{"highway": "secondary", "name": "Elliot Road"},
+	builder.AddWay(map[string]string{"highway": highway, "name": "Elliot Road"},
 		geo.Point(elliotEast).Translate(0.1, 0.003), geo.Point(elliotWest).Translate(-0.1, 0.003))
 	f.ImportNetwork(builder.Build(t))
 	require.NoError(t, f.App.Jobs.RunTask(t.Context(), jobs.TaskRematchRoutes))
@@ -71,7 +72,7 @@ func TestAdTargetsFollowANewRoadNetwork(t *testing.T) {
 	f.createAd(harness.Object{"title": "Section"})
 	f.createAd(harness.Object{"title": "Circle", "segmentIds": []string{}, "targets": circle})
 
-	importElliotRoad(t, f)
+	importElliotRoad(t, f, "secondary")
 
 	actual := []string{consumeAd(t, f.driver, bannerQuery).Ad.Title, consumeAd(t, f.driver, bannerQuery).Ad.Title}
 	require.ElementsMatch(t, []string{"Section", "Circle"}, actual)
@@ -82,7 +83,7 @@ func TestAdTargetMissingFromOneNetworkReturnsWithTheNext(t *testing.T) {
 	warnerIDs := f.driver.PlanRoute("Back way", warnerEast, warnerWest).SegmentIds
 	created := f.createAd(harness.Object{"segmentIds": append(warnerIDs, f.route.SegmentIds...)})
 
-	importElliotRoad(t, f)
+	importElliotRoad(t, f, "secondary")
 	rematched := harness.Decode[api.Ad](f.operator.Get(getAdPath(created)))
 	require.Empty(t, rematched.Targets[0].SegmentIds)
 	f.operator.Put(getAdPath(created), rematched).RequireStatus(http.StatusOK)
@@ -90,4 +91,49 @@ func TestAdTargetMissingFromOneNetworkReturnsWithTheNext(t *testing.T) {
 	f.ImportNetwork(harness.GetBundledNetwork(t))
 	require.NoError(t, f.App.Jobs.RunTask(t.Context(), jobs.TaskRematchAds))
 	require.Equal(t, created.Targets, harness.Decode[api.Ad](f.operator.Get(getAdPath(created))).Targets)
+}
+
+func TestAdTargetLosesARoadThatBecomesResidential(t *testing.T) {
+	f := startAdFixture(t)
+	created := f.createAd(nil)
+
+	importElliotRoad(t, f, "residential")
+
+	require.Empty(t, harness.Decode[api.Ad](f.operator.Get(getAdPath(created))).SegmentIds)
+}
+
+// importNeighborhood replaces the network with a main road and a residential street, and returns a segment of each.
+func importNeighborhood(t *testing.T, f adFixture) (mainRoadID, residentialID string) {
+	builder, corner := roadgraphtest.NewSourceBuilder(), geo.Point(elliotWest)
+	builder.AddWay(map[string]string{"highway": "secondary", "name": "Elliot Road"}, corner, corner.Translate(1, 0))
+	builder.AddWay(map[string]string{"highway": "residential", "name": "Quail Lane"}, corner, corner.Translate(0, 1))
+	network := builder.Build(t)
+	f.ImportNetwork(network)
+	return network.FindNearby(corner.Translate(0.7, 0), 0.1)[0].Segment.ID, network.FindNearby(corner.Translate(0, 0.7), 0.1)[0].Segment.ID
+}
+
+func TestAdTargetLeavesOutResidentialStreets(t *testing.T) {
+	f := startAdFixture(t)
+	mainRoadID, residentialID := importNeighborhood(t, f)
+
+	created := f.createAd(harness.Object{"segmentIds": []string{residentialID, mainRoadID}})
+
+	require.Equal(t, []string{mainRoadID}, created.SegmentIds)
+}
+
+func TestAdTargetOfOnlyResidentialStreetsIsRefused(t *testing.T) {
+	f := startAdFixture(t)
+	_, residentialID := importNeighborhood(t, f)
+	segmentIDs := []string{residentialID}
+	circle := api.AdCircle{Center: elliotWest, RadiusMi: 1}
+	responses := map[string]*harness.Response{
+		"segment ids": f.operator.Post("/admin/ads", f.buildAdInput(harness.Object{"segmentIds": segmentIDs})),
+		"section":     f.operator.Post("/admin/ads", f.buildAdInput(harness.Object{"segmentIds": []string{}, "targets": []api.AdTargetInput{{Label: "Section", SegmentIds: segmentIDs}}})),
+		"circle":      f.operator.Post("/admin/ads", f.buildAdInput(harness.Object{"segmentIds": []string{}, "targets": []api.AdTargetInput{{Label: "Circle", SegmentIds: segmentIDs, Circle: &circle}}})),
+		"description": f.operator.Post("/admin/ad-targets/segments", harness.Object{"segmentIds": segmentIDs}),
+	}
+
+	for name, response := range responses {
+		require.Contains(t, string(response.RequireStatus(http.StatusBadRequest).Body), "residential streets", name)
+	}
 }
