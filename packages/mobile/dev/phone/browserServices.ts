@@ -11,6 +11,7 @@ import type {
 import { TOKENS_KEY } from './storageKeys';
 
 export const keyValueStore: KeyValueStore = {
+  getAllKeys: () => Promise.resolve(Object.keys(localStorage)),
   getItem: key => Promise.resolve(localStorage.getItem(key)),
   setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
   removeItem: key => Promise.resolve(localStorage.removeItem(key)),

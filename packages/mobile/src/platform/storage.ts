@@ -12,8 +12,9 @@ export interface TokenStore {
   clearTokens(): Promise<void>;
 }
 
-/** Has the shape that TanStack Query's async storage persister expects. */
+/** Android cannot read back a value over 2 MB. */
 export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

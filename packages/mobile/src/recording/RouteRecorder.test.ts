@@ -16,10 +16,13 @@ const STEP_MI = 1 / 60;
 
 async function startRecorder() {
   const platform = createFakePlatform();
-  const store = await UserStore.open(platform.keyValueStore);
+  const store = new UserStore(platform.keyValueStore);
   let recorder = new RouteRecorder(platform, store);
   let closeRecorder = recorder.open();
   let position = START;
+
+  /** The store runs its calls in order. */
+  const waitForWrites = () => store.getAllKeys();
 
   function emitFix(overrides: Partial<FakeFix> = {}) {
     platform.clock.advanceWithoutTimers(SECOND_MS);
@@ -31,6 +34,7 @@ async function startRecorder() {
   return {
     platform,
     emitFix,
+    waitForWrites,
     getRecorder: () => recorder,
     getTrace: () => recorder.getRecording()?.trace ?? EMPTY_TRACE,
     drive(stepCount: number) {
@@ -41,6 +45,7 @@ async function startRecorder() {
     },
     async restart() {
       closeRecorder();
+      await waitForWrites();
       recorder = new RouteRecorder(platform, store);
       closeRecorder = recorder.open();
       await flushPromises();
@@ -131,9 +136,10 @@ test('a forgotten recording stops after the idle timeout', async () => {
 });
 
 test('a discarded recording leaves no position on the device', async () => {
-  const { platform, drive, getRecorder } = await startRecorder();
+  const { platform, drive, getRecorder, waitForWrites } = await startRecorder();
   drive(250);
   getRecorder().discard();
+  await waitForWrites();
   expect([...platform.keyValueStore.items.values()].join()).not.toContain(
     'lat'
   );

@@ -17,7 +17,7 @@ async function createQueue() {
 
   async function restart() {
     close();
-    const store = await UserStore.open(platform.keyValueStore);
+    const store = new UserStore(platform.keyValueStore);
     const queue = new ReportQueue(platform, {
       api: server.createClient(platform),
       store,

@@ -5,7 +5,8 @@ import type { PlatformServices, Tokens, Unsubscribe } from '../platform';
 import { Emitter } from '../platform/Emitter';
 import { ApiClient } from './ApiClient';
 import { getCurrentUserQuery } from './currentUser';
-import { createQueryClient, persistQueryCache } from './queryCache';
+import { createQueryClient } from './queryCache';
+import { persistQueryCache } from './queryPersistence';
 import type { Schemas } from './schemas';
 import { UserStore } from './UserStore';
 
@@ -67,7 +68,7 @@ export class SessionManager {
     shouldSetPassword = false
   ): Promise<void> {
     const api = new ApiClient(this.platform, tokens);
-    const store = await UserStore.open(this.platform.keyValueStore);
+    const store = new UserStore(this.platform.keyValueStore);
     // The iOS keychain outlives a reinstallation, and the cached user does not.
     const initialUser =
       knownUser ??
@@ -110,8 +111,7 @@ export class SessionManager {
       session.api.close().catch(() => undefined);
       this.setState({ status: 'signedOut', isExpired });
     }
-    const store =
-      session?.store ?? (await UserStore.open(this.platform.keyValueStore));
+    const store = session?.store ?? new UserStore(this.platform.keyValueStore);
     await Promise.all([
       this.platform.tokenStore.clearTokens(),
       store.erase(),

@@ -1,40 +1,33 @@
 // Device storage for the signed-in user's data, erased at sign-out.
+import { createSerialExecutor } from '../helpers/serialExecutor';
 import type { KeyValueStore } from '../platform';
 
 const KEY_PREFIX = 'user:';
-/** Lists the keys in use, because a KeyValueStore cannot enumerate them. */
-const INDEX_KEY = 'userKeys';
 
 export class UserStore implements KeyValueStore {
+  /** The native store runs concurrent calls in no guaranteed order. */
+  private readonly runSerially = createSerialExecutor();
   private isErased = false;
 
-  private constructor(
-    private readonly store: KeyValueStore,
-    private readonly keys: Set<string>
-  ) {}
+  constructor(private readonly store: KeyValueStore) {}
 
-  static async open(store: KeyValueStore): Promise<UserStore> {
-    const index = (await store.getItem(INDEX_KEY)) ?? '[]';
-    return new UserStore(store, new Set(JSON.parse(index) as string[]));
+  async getAllKeys(): Promise<string[]> {
+    const keys = await this.runSerially(() => this.store.getAllKeys());
+    return keys
+      .filter(key => key.startsWith(KEY_PREFIX))
+      .map(key => key.slice(KEY_PREFIX.length));
   }
 
   getItem(key: string): Promise<string | null> {
-    return this.store.getItem(KEY_PREFIX + key);
+    return this.runSerially(() => this.store.getItem(KEY_PREFIX + key));
   }
 
-  /** Does nothing after `erase`, so a late write cannot reach the next user. */
-  async setItem(key: string, value: string): Promise<void> {
-    if (this.isErased) return;
-    const isNewKey = !this.keys.has(key);
-    this.keys.add(key);
-    await Promise.all([
-      isNewKey && this.store.setItem(INDEX_KEY, JSON.stringify([...this.keys])),
-      this.store.setItem(KEY_PREFIX + key, value),
-    ]);
+  setItem(key: string, value: string): Promise<void> {
+    return this.runWrite(() => this.store.setItem(KEY_PREFIX + key, value));
   }
 
-  async removeItem(key: string): Promise<void> {
-    if (!this.isErased) await this.store.removeItem(KEY_PREFIX + key);
+  removeItem(key: string): Promise<void> {
+    return this.runWrite(() => this.store.removeItem(KEY_PREFIX + key));
   }
 
   async getJson<Value>(key: string): Promise<Value | undefined> {
@@ -48,9 +41,12 @@ export class UserStore implements KeyValueStore {
 
   async erase(): Promise<void> {
     this.isErased = true;
-    await Promise.all(
-      [...this.keys].map(key => this.store.removeItem(KEY_PREFIX + key))
-    );
-    await this.store.removeItem(INDEX_KEY);
+    const keys = await this.getAllKeys();
+    await Promise.all(keys.map(key => this.store.removeItem(KEY_PREFIX + key)));
+  }
+
+  /** Does nothing after `erase`, so a late write cannot reach the next user. */
+  private runWrite(write: () => Promise<void>): Promise<void> {
+    return this.isErased ? Promise.resolve() : this.runSerially(write);
   }
 }

@@ -35,7 +35,7 @@ async function createApp(userOverrides: Partial<Schemas['User']> = {}) {
         queries: { gcTime: Infinity, retry: false, networkMode: 'always' },
       },
     }),
-    store: await UserStore.open(platform.keyValueStore),
+    store: new UserStore(platform.keyValueStore),
   };
   await session.queryClient.prefetchQuery(
     getRouteSegmentsQuery(session.api, freeway.route)
