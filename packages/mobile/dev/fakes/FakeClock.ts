@@ -33,6 +33,10 @@ export class FakeClock implements Clock {
     return this.addTimer({ callback, dueAtMs, intervalMs });
   }
 
+  runOverdueTimers(): void {
+    while (this.runNextTimer(this.nowMs));
+  }
+
   /** Moves time forward and runs each timer at its due time. */
   advance(durationMs: number): void {
     const endMs = this.nowMs + durationMs;

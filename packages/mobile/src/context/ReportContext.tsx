@@ -57,7 +57,6 @@ export function ReportProvider({ children }: PropsWithChildren) {
     [queue]
   );
   useEffect(() => queue.open(), [queue]);
-  useEffect(() => drive.subscribe(() => queue.retryIfDue()), [drive, queue]);
 
   return <ReportContext value={submitReport}>{children}</ReportContext>;
 }

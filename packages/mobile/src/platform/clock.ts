@@ -2,10 +2,11 @@
 
 import type { Unsubscribe } from './types';
 
-/** Timers can freeze while the app is in the background. */
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   now(): number;
   setTimeout(callback: () => void, delayMs: number): Unsubscribe;
   setInterval(callback: () => void, intervalMs: number): Unsubscribe;
+  /** For a caller that keeps running while the system has frozen timers. */
+  runOverdueTimers(): void;
 }

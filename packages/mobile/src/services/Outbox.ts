@@ -21,14 +21,13 @@ interface OutboxOptions<Request> {
 export class Outbox<Request extends { id: string }> {
   private requests: Request[] = [];
   private flushing: Promise<void> | null = null;
-  private lastAttemptAtMs = -Infinity;
 
   constructor(private readonly options: OutboxOptions<Request>) {}
 
   /** Retries until the returned function is called. */
   start(): Unsubscribe {
     return this.options.clock.setInterval(
-      () => this.retryIfDue(),
+      () => void this.flush(),
       OUTBOX_RETRY_INTERVAL_MS
     );
   }
@@ -47,12 +46,6 @@ export class Outbox<Request extends { id: string }> {
     void this.flush();
   }
 
-  /** Call it on each fix too, because timers can freeze in the background. */
-  retryIfDue(): void {
-    const elapsedMs = this.options.clock.now() - this.lastAttemptAtMs;
-    if (elapsedMs >= OUTBOX_RETRY_INTERVAL_MS) void this.flush();
-  }
-
   /** Sends the requests in order, up to the first that should be retried. */
   flush(): Promise<void> {
     if (this.requests.length > 0) this.flushing ??= this.sendInOrder();
@@ -61,7 +54,6 @@ export class Outbox<Request extends { id: string }> {
 
   private async sendInOrder(): Promise<void> {
     for (let request = this.requests[0]; request; request = this.requests[0]) {
-      this.lastAttemptAtMs = this.options.clock.now();
       const isSettled = await this.options
         .send(request)
         .then(() => true, isFinalRefusal);

@@ -73,10 +73,6 @@ export class ReportQueue {
     return outcome;
   }
 
-  retryIfDue(): void {
-    this.outbox.retryIfDue();
-  }
-
   private async send(report: QueuedReport): Promise<void> {
     const outcome = await this.post(report);
     if (this.submissions.has(report.id)) {

@@ -70,10 +70,4 @@ export class LiveData {
       }
     };
   }
-
-  /** For a caller that keeps running while the system has frozen timers. */
-  runOverdueTimers(): void {
-    this.realtime.runOverdueTimer();
-    this.watchers.forEach(watcher => watcher.runOverduePoll());
-  }
 }

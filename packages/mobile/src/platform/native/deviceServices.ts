@@ -11,7 +11,6 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
 import type {
   AppLifecycle,
-  Clock,
   Connectivity,
   DeepLinks,
   Haptics,
@@ -31,18 +30,6 @@ const HAPTIC_TYPES = {
   error: 'notificationError',
   selection: 'selection',
 } as const;
-
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  setTimeout(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-  setInterval(callback, intervalMs) {
-    const timer = setInterval(callback, intervalMs);
-    return () => clearInterval(timer);
-  },
-};
 
 // On iOS a visible app is `inactive` under a system prompt or Control Center.
 export const appLifecycle: AppLifecycle = {

@@ -14,7 +14,6 @@ import {
   deepLinks,
   haptics,
   imagePicker,
-  systemClock,
   tokenStore,
 } from './deviceServices';
 import { createForegroundService } from './foregroundService';
@@ -26,14 +25,16 @@ import { NativeDatePicker, NativeTimePicker } from './NativePickers';
 import { NativePushService } from './NativePushService';
 import { NativeSpeaker } from './NativeSpeaker';
 import device from './specs/NativeCoveyDevice';
+import { SystemClock } from './SystemClock';
 
 /** Call it once, outside React: it registers the background handlers. */
 export function createNativePlatform(): PlatformServices {
+  const clock = new SystemClock();
   return {
     apiUrl: device.getApiUrl().replace(/\/+$/, ''),
     appLifecycle,
-    audioPlayer: new NativeAudioPlayer(device, systemClock),
-    clock: systemClock,
+    audioPlayer: new NativeAudioPlayer(device, clock),
+    clock,
     connectivity: createConnectivity(),
     deepLinks,
     fileExporter: {
@@ -46,12 +47,12 @@ export function createNativePlatform(): PlatformServices {
     keyValueStore: createAsyncStorage('covey'),
     location: new NativeLocationProvider({
       appLifecycle,
-      clock: systemClock,
+      clock,
       device,
       foregroundService: createForegroundService(),
     }),
     openSocket: openWebSocket,
-    push: new NativePushService(systemClock),
+    push: new NativePushService(clock),
     speaker: new NativeSpeaker(),
     tokenStore,
     DatePicker: NativeDatePicker,

@@ -131,13 +131,15 @@ export class DriveSession {
   /** Does nothing when no drive is running. */
   dispatch = (input: DriveInput): void => {
     if (!this.state) return;
-    const nowMs = this.services.platform.clock.now();
+    const { clock } = this.services.platform;
+    const nowMs = clock.now();
     const { state, effects } = stepDrive(this.state, { ...input, nowMs });
     this.setState(state);
     for (const effect of effects) this.performEffect(effect, state);
     // After the effects, so that a listener sees an alert already queued.
     this.changes.emit();
-    if (input.type === 'fix') this.runOverdueTimers();
+    // Timers can freeze in the background while fixes keep arriving.
+    if (input.type === 'fix') clock.runOverdueTimers();
   };
 
   private async restore(): Promise<void> {
@@ -217,11 +219,5 @@ export class DriveSession {
     if (state.isMuted) this.services.platform.haptics.trigger('warning');
     if (state.settings.sharingEnabled)
       this.outbox.add({ type: 'alert', id: effect.incidentId });
-  }
-
-  /** Timers can freeze in the background while fixes keep arriving. */
-  private runOverdueTimers(): void {
-    this.services.liveData.runOverdueTimers();
-    this.outbox.retryIfDue();
   }
 }

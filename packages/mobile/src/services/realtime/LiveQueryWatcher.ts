@@ -74,7 +74,6 @@ export class LiveQueryWatcher<Data> {
   private readonly subscription: Subscription;
   private readonly cleanups: Unsubscribe[];
   private hasFetchedSinceConfirmation = false;
-  private pollDueAtMs: number;
 
   constructor(
     private readonly query: LiveQuery<Data>,
@@ -85,7 +84,6 @@ export class LiveQueryWatcher<Data> {
       ...getLiveQueryOptions(query, realtime),
       notifyOnChangeProps: ['data'],
     });
-    this.pollDueAtMs = clock.now() + POLL_INTERVAL_MS;
     this.subscription = realtime.subscribe(
       query.channels,
       () => void this.synchronize()
@@ -104,11 +102,6 @@ export class LiveQueryWatcher<Data> {
     return this.observer.getCurrentResult().data;
   }
 
-  /** Polls if that fell due while the system had frozen timers. */
-  runOverduePoll(): void {
-    if (this.dependencies.clock.now() > this.pollDueAtMs) this.poll();
-  }
-
   stop(): void {
     this.cleanups.splice(0).forEach(cleanup => cleanup());
   }
@@ -118,7 +111,6 @@ export class LiveQueryWatcher<Data> {
   }
 
   private poll(): void {
-    this.pollDueAtMs = this.dependencies.clock.now() + POLL_INTERVAL_MS;
     if (this.query.isAlwaysPolled || !this.isInSync()) void this.synchronize();
   }
 

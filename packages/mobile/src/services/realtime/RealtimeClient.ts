@@ -64,11 +64,6 @@ export class RealtimeClient {
     return this.socket.send({ type: 'probe', ...probe });
   }
 
-  /** Reconnects or pings if that fell due while timers were frozen. */
-  runOverdueTimer(): void {
-    this.socket.runOverdueTimer();
-  }
-
   /**
    * Holds `channels` until canceled; a channel is left when its last holder
    * cancels. `onConfirmed` runs whenever the server has acknowledged them all,

@@ -26,19 +26,13 @@ export type SocketPlatform = Pick<
   'apiUrl' | 'appLifecycle' | 'clock' | 'connectivity' | 'openSocket'
 >;
 
-interface Timer {
-  dueAtMs: number;
-  callback: () => void;
-  cancel: Unsubscribe;
-}
-
 export class ReconnectingSocket {
   readonly messages = new Emitter<Schemas['ServerMessage']>();
   readonly connectionChanges = new Emitter<boolean>();
   private state: 'stopped' | 'waiting' | 'connecting' | 'open' = 'stopped';
   private socket: Socket | undefined;
-  /** The one pending deadline: backoff, handshake, silence or ping. */
-  private timer: Timer | undefined;
+  /** Cancels the one pending deadline: backoff, handshake, silence or ping. */
+  private cancelTimer: Unsubscribe | undefined;
   private backoffMs = INITIAL_BACKOFF_MS;
   /** Changes with every teardown, which invalidates an attempt in progress. */
   private attemptId = 0;
@@ -75,12 +69,6 @@ export class ReconnectingSocket {
   send(message: Schemas['ClientMessage']): boolean {
     if (this.isOpen) this.socket?.send(JSON.stringify(message));
     return this.isOpen;
-  }
-
-  /** Runs a deadline that passed while the system had frozen timers. */
-  runOverdueTimer(): void {
-    const { timer } = this;
-    if (timer && timer.dueAtMs <= this.platform.clock.now()) timer.callback();
   }
 
   private skipBackoff(): void {
@@ -161,20 +149,14 @@ export class ReconnectingSocket {
     const wasOpen = this.isOpen;
     this.state = nextState;
     this.attemptId++;
-    this.timer?.cancel();
-    this.timer = undefined;
+    this.cancelTimer?.();
     this.socket?.close();
     this.socket = undefined;
     if (wasOpen) this.connectionChanges.emit(false);
   }
 
   private setTimer(delayMs: number, callback: () => void): void {
-    const { clock } = this.platform;
-    this.timer?.cancel();
-    this.timer = {
-      dueAtMs: clock.now() + delayMs,
-      callback,
-      cancel: clock.setTimeout(callback, delayMs),
-    };
+    this.cancelTimer?.();
+    this.cancelTimer = this.platform.clock.setTimeout(callback, delayMs);
   }
 }
