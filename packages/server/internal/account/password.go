@@ -136,5 +136,6 @@ func (s *Service) verifyPassword(ctx context.Context, email, passwordHash, passw
 	if bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) != nil || len(password) > maxPasswordBytes {
 		return errInvalidCredentials
 	}
-	return s.deps.Limiter.ResetCount(ctx, passwordAttemptRule, email)
+	s.deps.Limiter.ResetCount(ctx, passwordAttemptRule, email)
+	return nil
 }

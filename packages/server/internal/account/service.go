@@ -30,8 +30,9 @@ type Dependencies struct {
 
 // Service implements sign-up, sign-in, settings and account deletion.
 type Service struct {
-	deps        Dependencies
-	revocations *pubsub.Topic[[]uuid.UUID]
+	deps              Dependencies
+	revocations       *pubsub.Topic[[]uuid.UUID]
+	deletionCallbacks []func(context.Context) error
 }
 
 // NewService returns a Service.
@@ -40,10 +41,11 @@ func NewService(deps Dependencies) *Service {
 }
 
 // DeleteExpiredCredentials deletes the sessions and magic links that can no longer be used.
+// It skips locked rows, so it cannot deadlock with a request that deletes several of them.
 func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
 	db, now := s.deps.DB.WithContext(ctx), s.deps.Clock.Now()
-	if err := db.Delete(&magicLink{}, "expires_at <= ?", now).Error; err != nil {
+	if err := db.Delete(&magicLink{}, "token_hash IN (SELECT token_hash FROM magic_links WHERE expires_at <= ? FOR UPDATE SKIP LOCKED)", now).Error; err != nil {
 		return err
 	}
-	return db.Delete(&session{}, "expires_at <= ?", now).Error
+	return db.Delete(&session{}, "id IN (SELECT id FROM sessions WHERE expires_at <= ? FOR UPDATE SKIP LOCKED)", now).Error
 }

@@ -81,28 +81,6 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.U
 	return s.FindUser(ctx, userID)
 }
 
-// DeleteUser deletes an account. The foreign keys to users(id) delete or anonymize the rest.
-func (s *Service) DeleteUser(ctx context.Context, user User) error {
-	var sessionIDs []uuid.UUID
-	err := s.deps.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := tx.Delete(&magicLink{}, "email = ?", user.Email).Error; err != nil {
-			return err
-		}
-		if err := LockUser(tx, user.ID); err != nil {
-			return err
-		}
-		if sessionIDs, err = deleteSessions(tx, "user_id = ?", user.ID); err != nil {
-			return err
-		}
-		return tx.Delete(&User{}, "id = ?", user.ID).Error
-	})
-	if err != nil {
-		return err
-	}
-	s.publishRevocation(ctx, sessionIDs)
-	return nil
-}
-
 // SetRole changes the role of the account with this e-mail address, or returns ErrUserNotFound.
 func SetRole(ctx context.Context, db *gorm.DB, email string, role api.Role) error {
 	result := db.WithContext(ctx).Model(&User{}).Where("email = ?", normalizeEmail(email)).Update("role", role)

@@ -15,10 +15,14 @@ var ErrDeliveryNotFound = apperror.NotFound("delivery_not_found", "That ad is no
 
 // countDeliverySQL is one statement, so a concurrent reader sees the delivery
 // or its impression but never both or neither. Deleting the delivery is what
-// makes its id single-use.
+// makes its id single-use. It locks the ad and the user before the delivery,
+// as a deletion of either does.
 const countDeliverySQL = `
 WITH delivery AS (
-	DELETE FROM ad_deliveries WHERE id = @id AND user_id = @user_id AND expires_at > @now RETURNING *
+	DELETE FROM ad_deliveries WHERE expires_at > @now AND id = (
+		SELECT pending.id FROM ad_deliveries AS pending JOIN ads ON ads.id = ad_id JOIN users ON users.id = user_id
+		WHERE pending.id = @id AND user_id = @user_id FOR KEY SHARE OF ads, users)
+	RETURNING *
 ), impression AS (
 	INSERT INTO ad_impressions (id, ad_id, user_id, kind, day, road_label, at)
 	SELECT id, ad_id, user_id, kind, day, road_label, @now FROM delivery

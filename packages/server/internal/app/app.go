@@ -68,7 +68,7 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 		DB:          db,
 		Redis:       redisClient,
 		Bus:         pubsub.NewBus(redisClient, settings.RedisPrefix, logger),
-		Limiter:     ratelimit.NewLimiter(redisClient, settings.RedisPrefix, clock),
+		Limiter:     ratelimit.NewLimiter(redisClient, settings.RedisPrefix, clock, logger),
 		UserLimiter: ratelimit.NewNodeLimiter(settings.UserRateLimitPerMinute, clock),
 		Jobs:        jobs.NewRunner(redisClient, settings.RedisPrefix, logger),
 		Metrics:     prometheus.NewRegistry(),
@@ -102,6 +102,6 @@ func (a *App) wireFeatures() error {
 	for _, feature := range features {
 		feature.connect()
 	}
-	a.handlers.HealthHandlers = httpapi.HealthHandlers{DB: a.DB, Redis: a.Redis}
+	a.handlers.HealthHandlers = httpapi.HealthHandlers{DB: a.DB}
 	return nil
 }

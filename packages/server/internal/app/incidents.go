@@ -26,6 +26,7 @@ func (a *App) connectIncidentServices() {
 			a.Logger.Error("move incidents to the new road network", "error", err)
 		}
 	})
+	a.Accounts.OnDeletion(a.Incidents.PublishAnonymized)
 	a.OnStart(a.Incidents.Reload)
 	a.RunInBackground(func(ctx context.Context) { a.Incidents.Run(ctx, a.Logger) })
 }

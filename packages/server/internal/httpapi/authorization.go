@@ -12,6 +12,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/adaptor"
+	"gorm.io/gorm"
 
 	"covey.app/server/internal/account"
 	"covey.app/server/internal/apperror"
@@ -71,8 +72,18 @@ func newAuthorizationMiddleware(operations routers.Router, deps Dependencies) fi
 			return errWrongRole
 		}
 		c.SetContext(context.WithValue(c.Context(), identityKey{}, identity))
-		return c.Next()
+		return replaceDeletedCallerError(c.Context(), deps.Accounts, c.Next())
 	}
+}
+
+// replaceDeletedCallerError returns account.ErrInvalidToken for a write that failed because the
+// caller's account was deleted after authentication, and otherwise err.
+func replaceDeletedCallerError(ctx context.Context, accounts *account.Service, err error) error {
+	if !errors.Is(err, gorm.ErrForeignKeyViolated) {
+		return err
+	}
+	_, sessionError := accounts.FindSessionUser(ctx, getIdentity(ctx).SessionID)
+	return cmp.Or(sessionError, err)
 }
 
 func findOperation(c fiber.Ctx, operations routers.Router) (*routers.Route, error) {

@@ -4,26 +4,21 @@ import (
 	"context"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
-
-	"covey.app/server/internal/apperror"
 )
 
 const healthCheckTimeout = 3 * time.Second
 
-var errNotReady = apperror.Unavailable("not_ready", "Covey isn’t available right now. Try again in a moment.")
-
-// HealthHandlers serves the readiness check.
+// HealthHandlers serves the readiness check. It ignores Redis, without which a node still serves:
+// a Redis outage must not make a load balancer drop every node.
 type HealthHandlers struct {
-	DB    *gorm.DB
-	Redis *redis.Client
+	DB *gorm.DB
 }
 
 func (h HealthHandlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, healthCheckTimeout)
 	defer cancel()
-	if h.DB.WithContext(ctx).Exec("SELECT 1").Error != nil || h.Redis.Ping(ctx).Err() != nil {
+	if h.DB.WithContext(ctx).Exec("SELECT 1").Error != nil {
 		return nil, errNotReady
 	}
 	return GetHealth200Response{}, nil

@@ -10,9 +10,13 @@ import (
 
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
+	"covey.app/server/internal/database"
 )
 
-var errInternal = apperror.New(fiber.StatusInternalServerError, "internal_error", "Something went wrong on our side. Try again.")
+var (
+	errInternal = apperror.New(fiber.StatusInternalServerError, "internal_error", "Something went wrong on our side. Try again.")
+	errNotReady = apperror.Unavailable("not_ready", "Covey isn’t available right now. Try again in a moment.")
+)
 
 var errorByStatus = map[int]*apperror.Error{
 	fiber.StatusNotFound:              apperror.NotFound("not_found", "That doesn’t exist."),
@@ -24,7 +28,7 @@ var errorByStatus = map[int]*apperror.Error{
 func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 	return func(c fiber.Ctx, err error) error {
 		appError := convertError(err)
-		if appError == errInternal {
+		if appError == errInternal || database.IsTransient(err) {
 			// The URL is left out, because a query can hold a token or a position.
 			logger.Error("request failed", "operation", getOperationID(c), "error", err)
 		}
@@ -46,6 +50,9 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 func convertError(err error) *apperror.Error {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError
+	}
+	if database.IsTransient(err) {
+		return errNotReady
 	}
 	fiberError, ok := errors.AsType[*fiber.Error](err)
 	if !ok || fiberError.Code == fiber.StatusInternalServerError {

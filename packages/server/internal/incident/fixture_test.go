@@ -65,7 +65,8 @@ func (n *node) startUnsubscribedPeer() *node { return n.startPeerWithPrefix(n.pr
 
 func (n *node) startPeerWithPrefix(prefix string) *node {
 	peer := &node{t: n.t, db: n.db, clock: n.clock, redis: n.redis, prefix: prefix, networks: roadgraph.NewStore(roadgraphtest.NewGrid(n.t))}
-	peer.Service = incident.NewService(n.db, n.clock, peer.networks, testenv.StartBus(n.t, n.redis, prefix), ratelimit.NewLimiter(n.redis, prefix, n.clock))
+	limiter := ratelimit.NewLimiter(n.redis, prefix, n.clock, testenv.NewLogger(n.t))
+	peer.Service = incident.NewService(n.db, n.clock, peer.networks, testenv.StartBus(n.t, n.redis, prefix), limiter)
 	peer.OnChange(func(change incident.Change) {
 		peer.mutex.Lock()
 		defer peer.mutex.Unlock()

@@ -17,6 +17,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"covey.app/server/internal/account"
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/pubsub"
 	"covey.app/server/internal/ratelimit"
@@ -24,7 +25,7 @@ import (
 )
 
 // mergeLockID names the advisory lock held by a transaction that can create an incident or locks
-// several. It is taken before any row lock.
+// several. The lock order is account.BlockDeletions, this lock, incidents, then any other row.
 const mergeLockID = 0x696e636964656e74
 
 // Service is safe for concurrent use. Its Index methods make no query.
@@ -65,6 +66,18 @@ func (s *Service) Reload(ctx context.Context) error {
 	return nil
 }
 
+// PublishAnonymized sends every node the active reports without a reporter. An account deletion
+// erases their notes with a trigger, which publishes nothing.
+func (s *Service) PublishAnonymized(ctx context.Context) error {
+	var records []*record
+	err := s.db.WithContext(ctx).Find(&records, "status = 'active' AND source = 'community' AND reporter_id IS NULL").Error
+	if err != nil {
+		return fmt.Errorf("load anonymized incidents: %w", err)
+	}
+	s.changes.Publish(ctx, createEntries(records, s.clock.Now()))
+	return nil
+}
+
 // Run reloads the index every ReloadInterval until ctx ends, because pub/sub can lose a change
 // without a reconnect on this node.
 func (s *Service) Run(ctx context.Context, logger *slog.Logger) {
@@ -93,6 +106,9 @@ func (s *Service) runTransaction(ctx context.Context, run func(*transaction) err
 	// PostgreSQL rounds nanoseconds, and the index must agree with it.
 	tx := &transaction{now: s.clock.Now().UTC().Truncate(time.Microsecond)}
 	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+		if err := account.BlockDeletions(db); err != nil {
+			return err
+		}
 		tx.db = db
 		return run(tx)
 	})

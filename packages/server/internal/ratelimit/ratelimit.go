@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/sha256"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/jonboulle/clockwork"
@@ -16,6 +17,9 @@ import (
 // CodeRateLimited is the error code of a refused request.
 const CodeRateLimited = "rate_limited"
 
+// redisTimeout bounds how long a request waits for a Redis server that is down or stalled.
+const redisTimeout = time.Second
+
 // Rule allows Limit requests per subject in each Window.
 type Rule struct {
 	Name   string
@@ -23,44 +27,55 @@ type Rule struct {
 	Window time.Duration
 }
 
-// Limiter enforces rules.
+// checkCount returns, for a requestCount over the limit, the error that asks for a retry in the next window.
+func (r Rule) checkCount(requestCount int, now time.Time) error {
+	if requestCount <= r.Limit {
+		return nil
+	}
+	retryAfter := now.Truncate(r.Window).Add(r.Window).Sub(now)
+	return apperror.RateLimited(CodeRateLimited, "Too many tries. "+describeDelay(retryAfter), retryAfter)
+}
+
+// Limiter enforces rules. While Redis fails, each node enforces them on its own counts.
 type Limiter struct {
-	client *redis.Client
-	prefix string
-	clock  clockwork.Clock
+	client   *redis.Client
+	prefix   string
+	clock    clockwork.Clock
+	logger   *slog.Logger
+	fallback memoryCounter
 }
 
 // NewLimiter returns a limiter whose Redis keys start with prefix.
-func NewLimiter(client *redis.Client, prefix string, clock clockwork.Clock) *Limiter {
-	return &Limiter{client: client, prefix: prefix, clock: clock}
+func NewLimiter(client *redis.Client, prefix string, clock clockwork.Clock, logger *slog.Logger) *Limiter {
+	return &Limiter{client: client, prefix: prefix, clock: clock, logger: logger}
 }
 
 // CountRequest counts one request by subject (a user id, an e-mail or IP address) and
 // returns a 429 error with a retry delay when it exceeds rule. The subject is stored hashed.
 func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) error {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
 	now := l.clock.Now()
 	key := l.formatKey(rule, subject, now)
 	pipeline := l.client.TxPipeline()
 	requestCount := pipeline.Incr(ctx, key)
 	pipeline.Expire(ctx, key, rule.Window)
 	if _, err := pipeline.Exec(ctx); err != nil {
-		return fmt.Errorf("count request for rule %q: %w", rule.Name, err)
+		l.logger.Warn("count request in Redis", "rule", rule.Name, "error", err)
+		return rule.checkCount(l.fallback.increment(rule, key, now), now)
 	}
-	if requestCount.Val() <= int64(rule.Limit) {
-		return nil
-	}
-	return newRefusal(rule.Window, now)
+	return rule.checkCount(int(requestCount.Val()), now)
 }
 
-// newRefusal returns the error that asks for a retry in the next window.
-func newRefusal(window time.Duration, now time.Time) error {
-	retryAfter := now.Truncate(window).Add(window).Sub(now)
-	return apperror.RateLimited(CodeRateLimited, "Too many tries. "+describeDelay(retryAfter), retryAfter)
-}
-
-// ResetCount forgets the requests of subject in the current window.
-func (l *Limiter) ResetCount(ctx context.Context, rule Rule, subject string) error {
-	return l.client.Del(ctx, l.formatKey(rule, subject, l.clock.Now())).Err()
+// ResetCount forgets the requests of subject in the current window. A Redis failure is logged.
+func (l *Limiter) ResetCount(ctx context.Context, rule Rule, subject string) {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	key := l.formatKey(rule, subject, l.clock.Now())
+	l.fallback.reset(rule, key)
+	if err := l.client.Del(ctx, key).Err(); err != nil {
+		l.logger.Warn("reset request count in Redis", "rule", rule.Name, "error", err)
+	}
 }
 
 func (l *Limiter) formatKey(rule Rule, subject string, now time.Time) string {

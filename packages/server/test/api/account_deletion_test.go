@@ -15,6 +15,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/geo"
+	"covey.app/server/internal/region"
 	"covey.app/server/test/apiclient"
 	"covey.app/server/test/harness"
 	"covey.app/server/test/testenv"
@@ -107,4 +109,17 @@ func TestAddressOfADeletedAccountCanSignUpAgain(t *testing.T) {
 	server.WithToken(deleted.AccessToken).Delete("/me").RequireStatus(http.StatusNoContent)
 
 	assert.NotEqual(t, deleted.User.ID, signUp(server).User.ID)
+}
+
+func TestAccountDeletionErasesTheReportNoteOnEveryNode(t *testing.T) {
+	t.Parallel()
+	f := newModerationFixture(t)
+	viewer := f.server.StartNode().CreateDriver()
+	socket := viewer.OpenSocket().Subscribe("incidents:" + region.GetName(geo.Point{Lat: f.incident.Lat, Lng: f.incident.Lng}))
+
+	deleteAccount(f.reporter)
+
+	assert.Empty(t, f.listVisibleIncidents()[0].Note)
+	assert.Empty(t, harness.WaitForMessage[api.IncidentEvent](socket, "incident_update").Incident.Note)
+	assert.Empty(t, harness.DecodeItems[api.Incident](viewer.Get("/incidents"))[0].Note)
 }

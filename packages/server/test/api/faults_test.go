@@ -55,7 +55,7 @@ func restartRedisEmpty(t *testing.T, proxy *testenv.RedisProxy, server *harness.
 		require.NoError(t, client.Del(t.Context(), key).Err())
 	}
 	proxy.Restart()
-	waitUntilHealthy(t, server)
+	testenv.WaitUntil(t, func() bool { return server.App.Redis.Ping(t.Context()).Err() == nil })
 }
 
 func TestNodeIsUnhealthyOnlyWhilePostgreSQLIsDown(t *testing.T) {
@@ -74,7 +74,7 @@ func TestReportThatFailsDuringAPostgreSQLRestartSucceedsOnRetry(t *testing.T) {
 
 	// A 401 would sign the driver out, and another 4xx would make the app drop the report.
 	runDatabaseOutage(t, server, func() {
-		driver.Post("/reports", report).RequireProblem(http.StatusInternalServerError, "internal_error")
+		driver.Post("/reports", report).RequireProblem(http.StatusServiceUnavailable, "not_ready")
 	})
 
 	assert.False(t, harness.Decode[api.ReportResult](driver.Post("/reports", report)).IsMerged)
@@ -129,6 +129,25 @@ func TestSignOutDuringARedisOutageClosesTheSocketOnAnotherNode(t *testing.T) {
 	restartRedisEmpty(t, proxy, first)
 
 	assert.Equal(t, 4401, socket.WaitForClose())
+}
+
+func TestNodeStaysHealthyWhileRedisIsDown(t *testing.T) {
+	server, _, proxy := startRedisFixture(t)
+
+	proxy.Stop()
+
+	server.Anonymous().Get("/health").RequireStatus(http.StatusOK)
+}
+
+func TestSignInAndVoteSucceedWhileRedisIsDown(t *testing.T) {
+	server, _, proxy := startRedisFixture(t)
+	signUp(server)
+	reported := harness.Decode[api.ReportResult](server.CreateDriver().Post("/reports", buildDowntownReport())).Incident
+
+	proxy.Stop()
+
+	server.WithToken(logIn(server).AccessToken).Put("/incidents/"+reported.ID.String()+"/vote", harness.Object{"vote": api.VoteStill}).
+		RequireStatus(http.StatusOK)
 }
 
 func TestReportIntervalSurvivesAnEmptyRedis(t *testing.T) {
