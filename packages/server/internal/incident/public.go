@@ -36,15 +36,19 @@ func (p *PublicIncident) getSighting() sighting {
 
 // SyncPublic makes listed the complete set of public incidents on the network of networkVersion.
 // Where several describe one incident, the first in listed decides its content.
+// It locks only the incidents that can change, and takes no lock when none does.
 func (s *Service) SyncPublic(ctx context.Context, listed []PublicIncident, networkVersion int64) error {
-	groups := groupDuplicates(listed)
+	difference, err := s.compareWithStored(ctx, groupDuplicates(listed), networkVersion)
+	if err != nil || difference.isEmpty() {
+		return err
+	}
 	return s.runExclusively(ctx, func(tx *transaction) error {
-		var records []*record
-		if err := tx.selectForUpdate().Where("source = 'public' OR status = 'active'").Find(&records).Error; err != nil {
+		records, err := tx.lockAffectedRecords(difference)
+		if err != nil {
 			return err
 		}
 		matcher := newRecordMatcher(records, tx.now)
-		for _, group := range groups {
+		for _, group := range difference.changedGroups {
 			if err := tx.applyGroup(matcher.claimRecord(group), group, networkVersion); err != nil {
 				return err
 			}
@@ -79,22 +83,27 @@ func (tx *transaction) applyGroup(r *record, group duplicateGroup, networkVersio
 			return err
 		}
 	}
+	r.describeGroup(group, networkVersion)
+	if reflect.DeepEqual(before, *r) {
+		return nil
+	}
+	return tx.saveRecord(r)
+}
 
+// describeGroup sets the fields of r that come from the feed.
+func (r *record) describeGroup(group duplicateGroup, networkVersion int64) {
+	primary := group.primary
 	r.Source, r.FeedIDs, r.FeedChecksum = api.IncidentSourcePublic, group.feedIDs, primary.Checksum
 	r.Type, r.Note, r.ExpiresAt = primary.Type, primary.Note, primary.EndsAt
 	r.IsClosure, r.IsSpoken = primary.IsClosure, primary.IsSpoken
 	r.Origin, r.Road, r.NetworkVersion = primary.Origin, primary.Positions[0].Segment.Road.ToAPI(), networkVersion
 	anchors := createAnchors(group.positions, false)
-	for _, a := range before.Anchors {
+	for _, a := range r.Anchors {
 		if a.IsReported && !primary.IsClosure {
 			anchors = append(anchors, a)
 		}
 	}
 	r.setAnchors(anchors)
-	if reflect.DeepEqual(before, *r) {
-		return nil
-	}
-	return tx.saveRecord(r)
 }
 
 // restartRecord makes r active with no votes.

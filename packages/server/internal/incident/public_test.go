@@ -1,6 +1,8 @@
 package incident_test
 
 import (
+	"context"
+	"sync"
 	"testing"
 	"time"
 
@@ -11,6 +13,7 @@ import (
 	"covey.app/server/internal/geo"
 	"covey.app/server/internal/incident"
 	"covey.app/server/internal/roadgraph"
+	"covey.app/server/test/testenv"
 )
 
 func (n *node) newPublic(feedID string, point geo.Point, headingDeg float64) incident.PublicIncident {
@@ -29,7 +32,9 @@ func (n *node) newPublicCrash() incident.PublicIncident {
 // sync returns the active incidents after a poll that listed the given ones.
 func (n *node) sync(listed ...incident.PublicIncident) []api.Incident {
 	n.t.Helper()
-	require.NoError(n.t, n.SyncPublic(n.t.Context(), listed, 0))
+	ctx, cancel := context.WithTimeout(n.t.Context(), testenv.WaitTimeout)
+	defer cancel()
+	require.NoError(n.t, n.SyncPublic(ctx, listed, 0))
 	return n.listActive()
 }
 
@@ -47,6 +52,29 @@ func TestPublicIncidentFollowsItsRecord(t *testing.T) {
 	n.sync()
 
 	assert.Equal(t, []incident.ChangeKind{incident.ChangeNew, incident.ChangeUpdate, incident.ChangeRemoved}, n.listChangeKinds())
+}
+
+func TestUnchangedPollTakesNoLock(t *testing.T) {
+	n := startNode(t)
+	crash := n.newPublicCrash()
+	n.sync(crash)
+	// A report that waits for this table lock holds the merge lock.
+	var reports sync.WaitGroup
+	defer reports.Wait()
+	defer testenv.HoldLocks(t, n.db, "LOCK incidents IN EXCLUSIVE MODE")()
+	reports.Go(func() { n.reportCrash() })
+	testenv.WaitForLockWaiters(t, n.db, 1)
+
+	assert.Len(t, n.sync(crash), 1)
+}
+
+func TestPollLocksNoUnchangedIncident(t *testing.T) {
+	n := startNode(t)
+	crash := n.newPublicCrash()
+	n.sync(crash)
+	defer testenv.HoldLocks(t, n.db, "SELECT FROM incidents FOR UPDATE")()
+
+	assert.Len(t, n.sync(crash, n.newPublic("b", eastbound(3), headingEast)), 2)
 }
 
 func TestRecordMissingFromOnePollKeepsItsID(t *testing.T) {
