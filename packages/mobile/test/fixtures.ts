@@ -44,6 +44,7 @@ export function buildRoute(
     mode: 'planned',
     geometry: encodePolyline([START, END]),
     segmentIds: ['segment-1'],
+    networkVersion: 1,
     waypoints: [START, END],
     lengthMi: 10,
     mainRoads: [I10_WEST],

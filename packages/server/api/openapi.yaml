@@ -1709,6 +1709,7 @@ components:
           mode,
           geometry,
           segmentIds,
+          networkVersion,
           waypoints,
           lengthMi,
           mainRoads,
@@ -1731,6 +1732,10 @@ components:
         groupId: { type: string, format: uuid }
         geometry: { type: string }
         segmentIds: { type: array, items: { type: string } }
+        networkVersion:
+          type: integer
+          format: int64
+          description: The road network that `segmentIds` belong to.
         waypoints:
           { type: array, items: { $ref: '#/components/schemas/Waypoint' } }
         lengthMi: { type: number, format: double }
@@ -2236,11 +2241,15 @@ components:
     HeartbeatMessage:
       type: object
       description: Sent on connection and every 20 seconds. It needs no answer.
-      required: [type, asOf, isOfficialDataDelayed]
+      required: [type, asOf, isOfficialDataDelayed, networkVersion]
       properties:
         type: { type: string, enum: [heartbeat] }
         asOf: { type: string, format: date-time }
         isOfficialDataDelayed: { type: boolean }
+        networkVersion:
+          type: integer
+          format: int64
+          description: The node's road network. A route with a lower `networkVersion` must be fetched again.
     SegmentSpeedEvent:
       type: object
       description: The subscribed segments whose speed changed or aged out.

@@ -83,12 +83,12 @@ describe('speeds', () => {
     server.disconnect();
     await clock.advanceAsync(INITIAL_BACKOFF_MS);
 
-    server.push({ type: 'heartbeat', ...heartbeat });
+    server.push({ type: 'heartbeat', networkVersion: 1, ...heartbeat });
     expect(getLatest()).toMatchObject({ asOf: EARLIER });
 
     api.isReachable = true;
     await clock.advanceAsync(POLL_INTERVAL_MS);
-    server.push({ type: 'heartbeat', ...heartbeat });
+    server.push({ type: 'heartbeat', networkVersion: 1, ...heartbeat });
     expect(getLatest()).toMatchObject(heartbeat);
   });
 

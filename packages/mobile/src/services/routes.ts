@@ -16,6 +16,19 @@ export function getRoutesQuery(api: ApiClient) {
   });
 }
 
+/** Fetches the routes again if a cached one predates the road network `networkVersion`. */
+export async function refetchOutdatedRoutes(
+  api: ApiClient,
+  queryClient: QueryClient,
+  networkVersion: number
+): Promise<void> {
+  const query = getRoutesQuery(api);
+  const routes = queryClient.getQueryData(query.queryKey);
+  if (routes?.some(route => route.networkVersion < networkVersion)) {
+    await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+  }
+}
+
 export function getRouteSegmentsQuery(
   api: ApiClient,
   route: Pick<Route, 'id' | 'updatedAt'>

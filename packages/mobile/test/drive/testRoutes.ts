@@ -94,6 +94,7 @@ export function buildPath(
       groupId: 'group',
       geometry: encodePolyline(points),
       segmentIds: segments.flatMap(segment => segment.segmentId ?? []),
+      networkVersion: 1,
       waypoints: [
         { ...toPoint(from), label: 'Home' },
         { ...toPoint(corner), label: 'Work' },

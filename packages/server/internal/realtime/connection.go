@@ -174,5 +174,6 @@ func (c *connection) queueHeartbeat() {
 	c.heartbeatDueAt = now.Add(HeartbeatInterval)
 	c.outbox.add(encodeMessage(api.HeartbeatMessage{
 		Type: api.HeartbeatMessageTypeHeartbeat, AsOf: now.UTC(), IsOfficialDataDelayed: c.hub.deps.IsOfficialDataDelayed(),
+		NetworkVersion: c.hub.deps.Roads.Current().Version,
 	}))
 }

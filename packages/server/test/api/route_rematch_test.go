@@ -36,6 +36,19 @@ func TestRouteKeepsItsGeometryWhereANewNetworkHasNoRoad(t *testing.T) {
 	require.InDelta(t, saved.LengthMi, actual.LengthMi, 0.5)
 }
 
+func TestHeartbeatNamesTheNetworkThatRoutesAreRematchedTo(t *testing.T) {
+	t.Parallel()
+	server := harness.Start(t)
+	driver := server.CreateDriver()
+	saved := driver.CreateRoute("Commute")
+
+	replaceNetworkWithout(t, server, "I 10")
+
+	heartbeat := harness.WaitForMessage[api.HeartbeatMessage](driver.OpenSocket(), "heartbeat")
+	require.Greater(t, heartbeat.NetworkVersion, saved.NetworkVersion)
+	require.Equal(t, heartbeat.NetworkVersion, fetchRoute(driver, saved).NetworkVersion)
+}
+
 func TestRouteRegainsItsSegmentsWhenTheRoadReturns(t *testing.T) {
 	t.Parallel()
 	server := harness.Start(t)

@@ -17,22 +17,63 @@ function cacheRoutes({ session }: DriveApp, routes: Schemas['Route'][]) {
   );
 }
 
-it('alerts on the segments of a new road network', async () => {
-  const app = await startDrive();
-  await app.driveFor(5);
+describe('a road network import', () => {
   const segments = freeway.segments.map((segment, index) => ({
     ...segment,
     segmentId: `imported-${index}`,
   }));
   const segmentIds = segments.map(({ segmentId }) => segmentId);
-  app.fakeApi.reply('GET /routes/commute/segments', { items: segments });
-  cacheRoutes(app, [{ ...freeway.route, segmentIds, updatedAt }]);
-  await app.driveFor(2);
 
-  app.publishIncident(buildIncident({ ...freeway, segments }, 2));
-  await app.driveFor(2);
+  /** Returns a drive with an incident ahead on a segment of network 2. */
+  async function importNetwork() {
+    const app = await startDrive();
+    cacheRoutes(app, [freeway.route]);
+    await app.driveFor(5);
+    app.fakeApi
+      .reply('GET /routes', {
+        items: [{ ...freeway.route, segmentIds, networkVersion: 2, updatedAt }],
+      })
+      .reply('GET /routes/commute/segments', { items: segments });
+    app.publishIncident(buildIncident({ ...freeway, segments }, 2));
+    return app;
+  }
 
-  expect(app.speaker.spokenTexts).toEqual([expect.stringMatching(/^Crash/)]);
+  async function sendHeartbeat(app: DriveApp, networkVersion: number) {
+    app.socketServer.push({
+      type: 'heartbeat',
+      asOf: updatedAt,
+      isOfficialDataDelayed: false,
+      networkVersion,
+    });
+    await app.driveFor(1);
+  }
+
+  it('is followed from the next heartbeat', async () => {
+    const app = await importNetwork();
+
+    await sendHeartbeat(app, 2);
+
+    expect(app.speaker.spokenTexts).toEqual([expect.stringMatching(/^Crash/)]);
+  });
+
+  it('is followed from a later heartbeat when the new segments fail to load', async () => {
+    const app = await importNetwork();
+    app.fakeApi.refuse('GET /routes/commute/segments', 500, 'internal');
+    await sendHeartbeat(app, 2);
+    app.fakeApi.reply('GET /routes/commute/segments', { items: segments });
+
+    await sendHeartbeat(app, 2);
+
+    expect(app.speaker.spokenTexts).toEqual([expect.stringMatching(/^Crash/)]);
+  });
+
+  it('causes no request while the heartbeat names the old network', async () => {
+    const app = await importNetwork();
+
+    await sendHeartbeat(app, 1);
+
+    expect(app.fakeApi.listRequests('GET /routes')).toEqual([]);
+  });
 });
 
 it('joins an edited path without repeating an alert', async () => {

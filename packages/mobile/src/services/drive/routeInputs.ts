@@ -8,7 +8,11 @@ import { createSerialExecutor } from '../../helpers/serialExecutor';
 import { toEpochMs } from '../../helpers/time';
 import type { Unsubscribe } from '../../platform';
 import type { LiveData } from '../liveData';
-import { getRouteSegmentsQuery, getRoutesQuery } from '../routes';
+import {
+  getRouteSegmentsQuery,
+  getRoutesQuery,
+  refetchOutdatedRoutes,
+} from '../routes';
 import type { UserSession } from '../SessionManager';
 
 /** The fastest alternates are watched; each costs subscriptions and requests. */
@@ -58,7 +62,8 @@ export function watchRoutes(
   getActiveRouteId: () => string | undefined,
   dispatch: Dispatch
 ): Unsubscribe {
-  const { session } = services;
+  const { session, liveData } = services;
+  const { api, queryClient } = session;
   const runSerially = createSerialExecutor();
   let version = getGroupVersion(session, initialRoute);
   let stopGroup = watchGroup(services, initialRoute, dispatch);
@@ -79,14 +84,21 @@ export function watchRoutes(
   const scheduleReload = () =>
     void runSerially(reloadIfChanged).catch(() => undefined);
 
-  const stopObserver = new QueryObserver(session.queryClient, {
-    ...getRoutesQuery(session.api),
+  const stopObserver = new QueryObserver(queryClient, {
+    ...getRoutesQuery(api),
     enabled: false,
   }).subscribe(scheduleReload);
+  const stopHeartbeats = liveData.realtime.onEvent(event => {
+    if (event.type !== 'heartbeat') return;
+    void refetchOutdatedRoutes(api, queryClient, event.networkVersion);
+    // Retries segments that failed to load.
+    scheduleReload();
+  });
   // `initialRoute` can predate the cached routes.
   scheduleReload();
   return () => {
     isStopped = true;
+    stopHeartbeats();
     stopObserver();
     stopGroup();
   };
