@@ -21,25 +21,25 @@ type Network struct {
 	segments      []Segment
 	junctionCount int
 	restrictions  [][]SegmentIndex
-	indexByID     map[string]SegmentIndex
-	outgoing      buckets
-	incoming      buckets
-	grid          *spatialGrid
+	// byID is a hash table, which takes an eighth of the memory of a map.
+	byID     buckets
+	outgoing buckets
+	incoming buckets
+	grid     *spatialGrid
 }
 
 // newNetwork indexes segments, whose every field but the labels is final.
 func newNetwork(metadata Metadata, segments []Segment, restrictions [][]SegmentIndex) *Network {
-	network := &Network{
-		Metadata:     metadata,
-		segments:     segments,
-		restrictions: restrictions,
-		indexByID:    make(map[string]SegmentIndex, len(segments)),
-	}
+	network := &Network{Metadata: metadata, segments: segments, restrictions: restrictions}
 	for index := range segments {
 		segment := &segments[index]
-		network.indexByID[segment.ID] = segment.Index
 		network.junctionCount = max(network.junctionCount, int(segment.From)+1, int(segment.To)+1)
 	}
+	network.byID = newBuckets(len(segments)+1, func(add func(int, SegmentIndex)) {
+		for index := range segments {
+			add(network.getIDBucket(segments[index].ID), SegmentIndex(index))
+		}
+	})
 	network.outgoing = newBuckets(network.junctionCount, func(add func(int, SegmentIndex)) {
 		for index := range segments {
 			add(int(segments[index].From), SegmentIndex(index))
@@ -67,11 +67,16 @@ func (n *Network) Segment(index SegmentIndex) *Segment { return &n.segments[inde
 
 // FindSegment returns the segment with the given id.
 func (n *Network) FindSegment(id string) (*Segment, bool) {
-	index, isFound := n.indexByID[id]
-	if !isFound {
-		return nil, false
+	for _, index := range n.byID.get(n.getIDBucket(id)) {
+		if segment := &n.segments[index]; segment.ID == id {
+			return segment, true
+		}
 	}
-	return &n.segments[index], true
+	return nil, false
+}
+
+func (n *Network) getIDBucket(id string) int {
+	return int(NewSegmentKey(id) % SegmentKey(len(n.segments)+1))
 }
 
 // JunctionCount returns the number of junctions.

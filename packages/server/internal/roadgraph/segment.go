@@ -1,6 +1,8 @@
 package roadgraph
 
 import (
+	"hash/maphash"
+
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/geo"
 )
@@ -13,6 +15,17 @@ type SegmentIndex int32
 
 // JunctionIndex numbers the segment ends of one network from 0.
 type JunctionIndex int32
+
+// SegmentKey is a 64-bit hash of a segment id. It is valid for every network, within one process.
+// Tables that every socket reads use it, because it is smaller and faster to look up than the id.
+type SegmentKey uint64
+
+var segmentKeySeed = maphash.MakeSeed()
+
+// NewSegmentKey returns the key of segmentID.
+func NewSegmentKey(segmentID string) SegmentKey {
+	return SegmentKey(maphash.String(segmentKeySeed, segmentID))
+}
 
 // NoSegment is the Reverse of a one-way segment.
 const NoSegment SegmentIndex = -1

@@ -19,6 +19,7 @@ type hierarchy struct {
 	ranks      []rank  // by vertex
 	firstEdges []int32 // by rank, with one more for the end
 	heads      []rank  // by edge
+	arcEdges   []int32 // by arc of graph; unused for a loop
 	// searchPool holds *upwardSearch values, which are as large as the graph.
 	searchPool sync.Pool
 }
@@ -35,6 +36,10 @@ func newHierarchy(graph *turnGraph) *hierarchy {
 		}
 		slices.Sort(h.heads[h.firstEdges[position]:])
 		h.firstEdges[position+1] = int32(len(h.heads))
+	}
+	h.arcEdges = make([]int32, len(graph.arcs))
+	for index, arc := range graph.arcs {
+		h.arcEdges[index] = h.findEdge(h.ranks[arc.from], h.ranks[arc.to])
 	}
 	h.searchPool.New = func() any { return newUpwardSearch(len(order)) }
 	return h

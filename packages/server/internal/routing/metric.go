@@ -28,10 +28,12 @@ func (h *hierarchy) customize(costs []float32) *metric {
 	for edge := range h.heads {
 		upward[edge].cost, downward[edge].cost = infinity, infinity
 	}
-	m := &metric{hierarchy: h, upward: upward, downward: downward}
-	for _, arc := range h.graph.arcs {
-		if arc.from != arc.to {
-			m.getWeight(h.ranks[arc.from], h.ranks[arc.to]).relax(costs[arc.segment], ^int32(arc.segment))
+	for index, arc := range h.graph.arcs {
+		edge, via := h.arcEdges[index], ^int32(arc.segment)
+		if from, to := h.ranks[arc.from], h.ranks[arc.to]; from < to {
+			upward[edge].relax(costs[arc.segment], via)
+		} else if from > to {
+			downward[edge].relax(costs[arc.segment], via)
 		}
 	}
 
@@ -49,7 +51,7 @@ func (h *hierarchy) customize(costs []float32) *metric {
 			}
 		}
 	}
-	return m
+	return &metric{hierarchy: h, upward: upward, downward: downward}
 }
 
 func (w *weight) relax(cost float32, via int32) {
@@ -58,11 +60,11 @@ func (w *weight) relax(cost float32, via int32) {
 	}
 }
 
-func (m *metric) getWeight(from, to rank) *weight {
+func (m *metric) getWeight(from, to rank) weight {
 	if from < to {
-		return &m.upward[m.findEdge(from, to)]
+		return m.upward[m.findEdge(from, to)]
 	}
-	return &m.downward[m.findEdge(from, to)]
+	return m.downward[m.findEdge(from, to)]
 }
 
 // appendSegments appends the segments that the edge between two ranks stands for.

@@ -13,8 +13,8 @@ const (
 	// customizeInterval is the least time between the starts of two customizations.
 	customizeInterval = 500 * time.Millisecond
 	// pauseFactor times a customization's duration passes before the next, so that a busy node
-	// spends at most a fifth of a core on them.
-	pauseFactor = 4
+	// spends at most a quarter of a core on them.
+	pauseFactor = 3
 )
 
 // Router keeps a Planner current with the network and the live conditions.
