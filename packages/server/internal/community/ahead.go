@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/traffic"
 )
 
@@ -23,8 +24,8 @@ type position struct {
 	mph    float64
 }
 
-// positionIndex lists the present drivers by the id of their current segment. It is immutable.
-type positionIndex map[string][]position
+// positionIndex lists the present drivers by their current segment. It is immutable.
+type positionIndex map[roadgraph.SegmentKey][]position
 
 // positionCache shares one index among all routes.
 type positionCache struct {
@@ -46,10 +47,12 @@ func (s *Service) getPositions() positionIndex {
 	if cache.index != nil && now.Sub(cache.builtAt) <= maxPositionIndexAge {
 		return cache.index
 	}
-	cache.index, cache.builtAt = positionIndex{}, now
-	for _, probe := range s.traffic.ListLastProbes() {
-		if segmentID := probe.GetCurrentSegmentID(); now.Sub(probe.RecordedAt) <= presenceWindow {
-			cache.index[segmentID] = append(cache.index[segmentID], position{driver: probe.Driver, mph: probe.Mph})
+	probes := s.traffic.ListLastProbes()
+	cache.index, cache.builtAt = make(positionIndex, len(probes)), now
+	for _, probe := range probes {
+		if now.Sub(probe.RecordedAt) <= presenceWindow {
+			segment := roadgraph.NewSegmentKey(probe.GetCurrentSegmentID())
+			cache.index[segment] = append(cache.index[segment], position{driver: probe.Driver, mph: probe.Mph})
 		}
 	}
 	return cache.index
@@ -58,19 +61,23 @@ func (s *Service) getPositions() positionIndex {
 // listDriversAhead counts the drivers other than viewer in the aheadWindowMi after each whole
 // mile of route. A driver is placed at the middle of their segment.
 func listDriversAhead(route countedRoute, positions positionIndex, viewer traffic.Pseudonym) []api.DriversAhead {
-	histograms := make([]speedHistogram, int(route.lengthMi)+1)
-	for _, span := range route.spans {
-		for _, position := range positions[span.segmentID] {
+	// The window slides along the route, and holds the drivers of route.spans[start:end].
+	var window speedHistogram
+	countDrivers := func(span countedSpan, change int) {
+		for _, position := range positions[span.segment] {
 			if position.driver != viewer {
-				histograms[span.mile].addDriver(position.mph)
+				window.countDriver(position.mph, change)
 			}
 		}
 	}
-	windows := []api.DriversAhead{}
-	for mile := range histograms {
-		var window speedHistogram
-		for index := mile; index < min(mile+aheadWindowMi, len(histograms)); index++ {
-			window.addHistogram(&histograms[index])
+	mileCount := int(route.lengthMi) + 1
+	windows := make([]api.DriversAhead, 0, mileCount)
+	for mile, start, end := 0, 0, 0; mile < mileCount; mile++ {
+		for ; end < len(route.spans) && int(route.spans[end].mile) < mile+aheadWindowMi; end++ {
+			countDrivers(route.spans[end], +1)
+		}
+		for ; start < end && int(route.spans[start].mile) < mile; start++ {
+			countDrivers(route.spans[start], -1)
 		}
 		if window.driverCount >= traffic.MinDriverCount {
 			windows = append(windows, api.DriversAhead{OffsetMi: mile, Drivers: window.driverCount, Mph: window.getMedianMph()})

@@ -6,19 +6,13 @@ const maxHistogramMph = 120
 // speedHistogram counts drivers by whole mph, which gives a median without sorting.
 type speedHistogram struct {
 	driverCount int
-	countsByMph [maxHistogramMph + 1]uint16
+	countsByMph [maxHistogramMph + 1]int
 }
 
-func (h *speedHistogram) addDriver(mph float64) {
-	h.driverCount++
-	h.countsByMph[min(roundMph(mph), maxHistogramMph)]++
-}
-
-func (h *speedHistogram) addHistogram(other *speedHistogram) {
-	h.driverCount += other.driverCount
-	for mph := range h.countsByMph {
-		h.countsByMph[mph] += other.countsByMph[mph]
-	}
+// countDriver adds a driver for a change of +1, and removes one for -1.
+func (h *speedHistogram) countDriver(mph float64, change int) {
+	h.driverCount += change
+	h.countsByMph[min(roundMph(mph), maxHistogramMph)] += change
 }
 
 func (h *speedHistogram) getMedianMph() int {
@@ -28,7 +22,7 @@ func (h *speedHistogram) getMedianMph() int {
 // findMph returns the speed at index in the sorted list of the drivers' speeds.
 func (h *speedHistogram) findMph(index int) int {
 	for mph := range maxHistogramMph {
-		if index -= int(h.countsByMph[mph]); index < 0 {
+		if index -= h.countsByMph[mph]; index < 0 {
 			return mph
 		}
 	}

@@ -14,7 +14,7 @@ func TestHistogramMedianEqualsTheMedianOfWholeSpeeds(t *testing.T) {
 		var histogram speedHistogram
 		var speeds []float64
 		for _, mph := range rapid.SliceOfN(rapid.IntRange(0, maxHistogramMph), 1, 50).Draw(t, "speeds") {
-			histogram.addDriver(float64(mph))
+			histogram.countDriver(float64(mph), +1)
 			speeds = append(speeds, float64(mph))
 		}
 

@@ -19,7 +19,7 @@ type countedRoute struct {
 
 // countedSpan is small, because every subscribed driver holds a route of them.
 type countedSpan struct {
-	segmentID string
+	segment roadgraph.SegmentKey
 	// mile is the whole mile of the route that has the span's middle.
 	mile     int32
 	lengthMi float32
@@ -32,7 +32,9 @@ func newCountedRoute(path roadgraph.Path) countedRoute {
 	for _, span := range path.Spans {
 		if isCounted(span) && !isListed[span.Segment] {
 			isListed[span.Segment] = true
-			route.spans = append(route.spans, countedSpan{span.Segment.ID, int32(span.OffsetMi + span.LengthMi/2), float32(span.LengthMi)})
+			route.spans = append(route.spans, countedSpan{
+				segment: roadgraph.NewSegmentKey(span.Segment.ID), mile: int32(span.OffsetMi + span.LengthMi/2), lengthMi: float32(span.LengthMi),
+			})
 			countedMi += span.LengthMi
 		}
 	}

@@ -108,7 +108,7 @@ func getTrend(samples []traffic.Sample, now time.Time) *api.SpeedTrend {
 	earlier, later := make([]traffic.Sample, 0, len(samples)), make([]traffic.Sample, 0, len(samples))
 	middle := now.Add(-traffic.ProbeWindow / 2)
 	for _, sample := range samples {
-		if sample.RecordedAt.Before(middle) {
+		if sample.GetRecordedAt().Before(middle) {
 			earlier = append(earlier, sample)
 		} else {
 			later = append(later, sample)

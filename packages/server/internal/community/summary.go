@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"covey.app/server/internal/phoenixtime"
+	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/traffic"
 )
 
@@ -18,20 +19,19 @@ const (
 )
 
 // dailySummary records which drivers drove which segments in each quarter hour of one date.
-// Adding a visit twice has no effect. Drivers and segments are numbered, which keeps a visit at 8 bytes.
+// Adding a visit twice has no effect.
 type dailySummary struct {
-	mutex           sync.RWMutex
-	dayStart        time.Time
-	driverIndexes   map[traffic.Pseudonym]int32
-	segmentIndexes  map[string]int32
-	visitsByDriver  [][]visit
-	visitsBySegment [][]visit
+	mutex         sync.RWMutex
+	dayStart      time.Time
+	driverIndexes map[traffic.Pseudonym]int
+	// visitsBySegment has sorted lists.
+	visitsBySegment map[roadgraph.SegmentKey][]visit
 	// tallyPool holds *[]tally, because a count needs one tally per driver of the day.
 	tallyPool sync.Pool
 }
 
-// visit has the index of a segment in visitsByDriver, and that of a driver in visitsBySegment.
-type visit struct{ index, quarter int32 }
+// visit is a driver's index times quartersPerDay, plus a quarter hour. A day has millions.
+type visit uint32
 
 // tally is what one driver drove of one route.
 type tally struct {
@@ -57,34 +57,24 @@ func (d *dailySummary) addProbes(probes []traffic.Probe, now time.Time) {
 	defer d.mutex.Unlock()
 	if dayStart := phoenixtime.StartOfDay(now); dayStart.After(d.dayStart) {
 		d.dayStart = dayStart
-		d.driverIndexes, d.segmentIndexes = map[traffic.Pseudonym]int32{}, map[string]int32{}
-		d.visitsByDriver, d.visitsBySegment = nil, nil
+		d.driverIndexes, d.visitsBySegment = map[traffic.Pseudonym]int{}, map[roadgraph.SegmentKey][]visit{}
 	}
 	for _, probe := range probes {
 		if !phoenixtime.StartOfDay(probe.RecordedAt).Equal(d.dayStart) {
 			continue
 		}
-		quarter := int32(getQuarterOfDay(probe.RecordedAt))
-		driver := getOrAddIndex(d.driverIndexes, probe.Driver, &d.visitsByDriver)
+		if _, isKnown := d.driverIndexes[probe.Driver]; !isKnown {
+			d.driverIndexes[probe.Driver] = len(d.driverIndexes)
+		}
+		added := visit(d.driverIndexes[probe.Driver]*quartersPerDay + getQuarterOfDay(probe.RecordedAt))
 		for _, segmentID := range probe.SegmentIDs {
-			segment := getOrAddIndex(d.segmentIndexes, segmentID, &d.visitsBySegment)
-			if !slices.Contains(d.visitsByDriver[driver], visit{segment, quarter}) {
-				d.visitsByDriver[driver] = append(d.visitsByDriver[driver], visit{segment, quarter})
-				d.visitsBySegment[segment] = append(d.visitsBySegment[segment], visit{driver, quarter})
+			segment := roadgraph.NewSegmentKey(segmentID)
+			visits := d.visitsBySegment[segment]
+			if index, isDuplicate := slices.BinarySearch(visits, added); !isDuplicate {
+				d.visitsBySegment[segment] = slices.Insert(visits, index, added)
 			}
 		}
 	}
-}
-
-// getOrAddIndex returns the index of key's list in visitLists, and appends an empty list for a new key.
-func getOrAddIndex[Key comparable](indexes map[Key]int32, key Key, visitLists *[][]visit) int32 {
-	index, isFound := indexes[key]
-	if !isFound {
-		index = int32(len(*visitLists))
-		indexes[key] = index
-		*visitLists = append(*visitLists, nil)
-	}
-	return index
 }
 
 // countMembers counts the drivers who drove route.requiredMi of route on the date of now.
@@ -115,7 +105,7 @@ func (d *dailySummary) countMembers(route countedRoute, positions positionIndex,
 		}
 	}
 	for _, span := range route.spans {
-		for _, position := range positions[span.segmentID] {
+		for _, position := range positions[span.segment] {
 			if driver, isFound := d.driverIndexes[position.driver]; isFound && isMember(&tallies[driver]) {
 				counts.now++
 			}
@@ -126,14 +116,10 @@ func (d *dailySummary) countMembers(route countedRoute, positions positionIndex,
 
 func (d *dailySummary) fillTallies(tallies []tally, route countedRoute) {
 	for spanIndex, span := range route.spans {
-		segment, isVisited := d.segmentIndexes[span.segmentID]
-		if !isVisited {
-			continue
-		}
 		spanNumber := int32(spanIndex + 1)
-		for _, visit := range d.visitsBySegment[segment] {
-			tally := &tallies[visit.index]
-			tally.quarterBits[visit.quarter/32] |= 1 << (visit.quarter % 32)
+		for _, visit := range d.visitsBySegment[span.segment] {
+			tally, quarter := &tallies[visit/quartersPerDay], visit%quartersPerDay
+			tally.quarterBits[quarter/32] |= 1 << (quarter % 32)
 			if tally.spanNumber != spanNumber {
 				tally.spanNumber = spanNumber
 				tally.drivenMi += span.lengthMi
@@ -148,7 +134,7 @@ func (d *dailySummary) acquireTallies() *[]tally {
 	if !isPooled {
 		buffer = new([]tally)
 	}
-	*buffer = slices.Grow((*buffer)[:0], len(d.visitsByDriver))[:len(d.visitsByDriver)]
+	*buffer = slices.Grow((*buffer)[:0], len(d.driverIndexes))[:len(d.driverIndexes)]
 	clear(*buffer)
 	return buffer
 }

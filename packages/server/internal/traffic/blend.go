@@ -22,13 +22,6 @@ const (
 	communityWeight    = 0.6
 )
 
-// Sample is one probe's measurement of one segment.
-type Sample struct {
-	Driver     Pseudonym
-	Mph        float64
-	RecordedAt time.Time
-}
-
 // PublicSpeed is a speed record of a public feed.
 type PublicSpeed struct {
 	SegmentID string
@@ -46,7 +39,7 @@ func blendSpeed(samples []Sample, public *PublicSpeed) (Speed, bool) {
 		return newSpeed(public.Mph, api.SpeedSourcePublic, public.UpdatedAt), true
 	}
 	communityMph, driverCount := GetMedianOfDrivers(samples)
-	updatedAt := slices.MaxFunc(samples, func(a, b Sample) int { return a.RecordedAt.Compare(b.RecordedAt) }).RecordedAt
+	updatedAt := slices.MaxFunc(samples, compareSampleTimes).GetRecordedAt()
 	if public == nil {
 		return newSpeed(communityMph, api.SpeedSourceCommunity, updatedAt), driverCount >= MinDriverCount
 	}
@@ -59,25 +52,6 @@ func blendSpeed(samples []Sample, public *PublicSpeed) (Speed, bool) {
 // newSpeed rounds mph to one decimal.
 func newSpeed(mph float64, source api.SpeedSource, updatedAt time.Time) Speed {
 	return Speed{Mph: max(MinMph, math.Round(mph*10)/10), Source: source, UpdatedAt: updatedAt.UTC().Truncate(time.Minute)}
-}
-
-// GetMedianOfDrivers returns the median of each driver's own median, so that one car cannot
-// outvote the others, and the number of drivers.
-func GetMedianOfDrivers(samples []Sample) (mph float64, driverCount int) {
-	// Each driver's samples form a linked list of 1-based positions, which is faster than sorting them.
-	lastPositions, previousPositions := map[Pseudonym]int{}, make([]int, len(samples))
-	for index, sample := range samples {
-		previousPositions[index], lastPositions[sample.Driver] = lastPositions[sample.Driver], index+1
-	}
-	driverMedians := make([]float64, 0, len(lastPositions))
-	var driverSpeeds []float64
-	for _, position := range lastPositions {
-		for driverSpeeds = driverSpeeds[:0]; position > 0; position = previousPositions[position-1] {
-			driverSpeeds = append(driverSpeeds, samples[position-1].Mph)
-		}
-		driverMedians = append(driverMedians, GetMedian(driverSpeeds))
-	}
-	return GetMedian(driverMedians), len(driverMedians)
 }
 
 // GetMedian sorts values and returns their median, or 0 when there are none.

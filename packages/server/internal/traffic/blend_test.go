@@ -78,7 +78,7 @@ func TestProbesCountFor10MinutesAndAPublicSpeedFor15(t *testing.T) {
 	assert.Equal(t, api.SpeedSourcePublic, computeSpeed(e, testStart.Add(15*time.Minute)).Source)
 	assert.Zero(t, computeSpeed(e, testStart.Add(15*time.Minute+time.Second)))
 	assert.Empty(t, e.segments)
-	assert.Empty(t, e.lastProbes)
+	assert.Empty(t, e.lastProbes.listProbes())
 }
 
 func TestAStalePublicSpeedFallsBackToTheCommunity(t *testing.T) {

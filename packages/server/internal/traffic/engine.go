@@ -11,14 +11,15 @@ import (
 // engine holds a node's recent measurements and the speeds computed from them.
 // Adding a measurement twice has no effect, so a reload can overlap with live events.
 type engine struct {
-	snapshot atomic.Pointer[Speeds]
+	snapshot   atomic.Pointer[Speeds]
+	lastProbes lastProbeTable
 
-	mutex      sync.RWMutex
-	segments   map[string]*segmentState
-	lastProbes map[Pseudonym]Probe
+	mutex    sync.RWMutex
+	segments map[string]*segmentState
 }
 
 type segmentState struct {
+	// samples are sorted by compareSamples.
 	samples []Sample
 	public  *PublicSpeed
 	// validUntil is when the computed speed must be recomputed; zero after a new measurement.
@@ -26,7 +27,7 @@ type segmentState struct {
 }
 
 func newEngine() *engine {
-	result := &engine{segments: map[string]*segmentState{}, lastProbes: map[Pseudonym]Probe{}}
+	result := &engine{segments: map[string]*segmentState{}, lastProbes: lastProbeTable{byDriver: map[Pseudonym]Probe{}}}
 	result.snapshot.Store(new(NewSpeeds(map[string]Speed{})))
 	return result
 }
@@ -38,15 +39,12 @@ func (e *engine) addProbes(probes []Probe, now time.Time) {
 		if isOutsideWindow(probe.RecordedAt, now) {
 			continue
 		}
-		e.setLastProbeLocked(probe)
-		sample := Sample{Driver: probe.Driver, Mph: probe.Mph, RecordedAt: probe.RecordedAt}
+		e.lastProbes.addProbe(probe)
+		sample := newSample(probe)
 		for _, segmentID := range probe.SegmentIDs {
 			state := e.invalidateSegmentLocked(segmentID)
-			isDuplicate := slices.ContainsFunc(state.samples, func(other Sample) bool {
-				return other.Driver == sample.Driver && other.RecordedAt.Equal(sample.RecordedAt)
-			})
-			if !isDuplicate {
-				state.samples = append(state.samples, sample)
+			if index, isDuplicate := slices.BinarySearchFunc(state.samples, sample, compareSamples); !isDuplicate {
+				state.samples = slices.Insert(state.samples, index, sample)
 			}
 		}
 	}
@@ -73,25 +71,12 @@ func (e *engine) invalidateSegmentLocked(segmentID string) *segmentState {
 	return state
 }
 
-func (e *engine) setLastProbe(probe Probe) {
-	e.mutex.Lock()
-	defer e.mutex.Unlock()
-	e.setLastProbeLocked(probe)
-}
-
-func (e *engine) setLastProbeLocked(probe Probe) {
-	if probe.RecordedAt.After(e.lastProbes[probe.Driver].RecordedAt) {
-		e.lastProbes[probe.Driver] = probe
-	}
-}
-
 // recomputeSpeeds drops expired measurements, replaces the snapshot and returns the segments
 // whose speed or source changed.
 func (e *engine) recomputeSpeeds(now time.Time) (changedSegmentIDs []string) {
+	e.lastProbes.deleteExpiredProbes(now)
 	e.mutex.Lock()
 	defer e.mutex.Unlock()
-	maps.DeleteFunc(e.lastProbes, func(_ Pseudonym, probe Probe) bool { return isOutsideWindow(probe.RecordedAt, now) })
-
 	speeds, isCopied := e.snapshot.Load().bySegmentID, false
 	for segmentID, state := range e.segments {
 		if !now.After(state.validUntil) {
@@ -120,7 +105,8 @@ func (e *engine) recomputeSpeeds(now time.Time) (changedSegmentIDs []string) {
 
 // dropExpiredMeasurements also sets validUntil to the next expiry.
 func (s *segmentState) dropExpiredMeasurements(now time.Time) {
-	s.samples = slices.DeleteFunc(s.samples, func(sample Sample) bool { return isOutsideWindow(sample.RecordedAt, now) })
+	windowStartMicro := now.Add(-ProbeWindow).UnixMicro()
+	s.samples = slices.DeleteFunc(s.samples, func(sample Sample) bool { return sample.recordedAtMicro < windowStartMicro })
 	if s.public != nil && now.Sub(s.public.UpdatedAt) > MaxPublicSpeedAge {
 		s.public = nil
 	}
@@ -128,27 +114,15 @@ func (s *segmentState) dropExpiredMeasurements(now time.Time) {
 	if s.public != nil {
 		s.validUntil = s.public.UpdatedAt.Add(MaxPublicSpeedAge)
 	}
-	for _, sample := range s.samples {
-		if expiresAt := sample.RecordedAt.Add(ProbeWindow); expiresAt.Before(s.validUntil) {
+	if len(s.samples) > 0 {
+		oldest := slices.MinFunc(s.samples, compareSampleTimes)
+		if expiresAt := oldest.GetRecordedAt().Add(ProbeWindow); expiresAt.Before(s.validUntil) {
 			s.validUntil = expiresAt
 		}
 	}
 }
 
 func isOutsideWindow(recordedAt, now time.Time) bool { return now.Sub(recordedAt) > ProbeWindow }
-
-func (e *engine) getLastProbe(driver Pseudonym) (Probe, bool) {
-	e.mutex.RLock()
-	defer e.mutex.RUnlock()
-	probe, isFound := e.lastProbes[driver]
-	return probe, isFound
-}
-
-func (e *engine) listLastProbes() []Probe {
-	e.mutex.RLock()
-	defer e.mutex.RUnlock()
-	return slices.AppendSeq(make([]Probe, 0, len(e.lastProbes)), maps.Values(e.lastProbes))
-}
 
 func (e *engine) listSamples(segmentIDs []string) []Sample {
 	e.mutex.RLock()
@@ -159,5 +133,5 @@ func (e *engine) listSamples(segmentIDs []string) []Sample {
 			sampleLists = append(sampleLists, state.samples)
 		}
 	}
-	return slices.Concat(sampleLists...)
+	return groupByDriver(sampleLists)
 }

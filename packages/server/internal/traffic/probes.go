@@ -68,7 +68,7 @@ func (s *Service) QueueProbe(probe Probe) error {
 	if isFull {
 		return errQueueFull
 	}
-	s.engine.setLastProbe(probe)
+	s.engine.lastProbes.addProbe(probe)
 	return nil
 }
 
@@ -126,14 +126,14 @@ func truncateToStoredPrecision(probe Probe) Probe {
 
 // GetLastProbe returns a driver's newest probe of the last ProbeWindow.
 func (s *Service) GetLastProbe(driver Pseudonym) (Probe, bool) {
-	probe, isFound := s.engine.getLastProbe(driver)
+	probe, isFound := s.engine.lastProbes.getProbe(driver)
 	return probe, isFound && !isOutsideWindow(probe.RecordedAt, s.clock.Now())
 }
 
 // ListLastProbes returns the newest probe of each driver of about the last ProbeWindow.
-func (s *Service) ListLastProbes() []Probe { return s.engine.listLastProbes() }
+func (s *Service) ListLastProbes() []Probe { return s.engine.lastProbes.listProbes() }
 
-// ListSamples returns a copy of the segments' samples of the last ProbeWindow.
+// ListSamples returns a copy of the segments' samples of the last ProbeWindow, grouped by driver.
 func (s *Service) ListSamples(segmentIDs []string) []Sample {
 	s.recomputeStaleSpeeds()
 	return s.engine.listSamples(segmentIDs)

@@ -37,7 +37,9 @@ type Service struct {
 	historyCache historyCache
 
 	// recomputeMutex is held while changeListeners run, so that they see snapshots in order.
-	recomputeMutex  sync.Mutex
+	recomputeMutex sync.Mutex
+	// recomputedAt is on the system clock.
+	recomputedAt    time.Time
 	changeListeners []func(speeds Speeds, segmentIDs []string)
 
 	listenerMutex sync.RWMutex
@@ -80,7 +82,7 @@ func (s *Service) Load(ctx context.Context) error {
 func (s *Service) Run(ctx context.Context) {
 	var loops sync.WaitGroup
 	// Separate loops keep speeds ageing while PostgreSQL is slow.
-	loops.Go(func() { repeatUntilDone(ctx, s.recomputeSpeeds) })
+	loops.Go(func() { repeatUntilDone(ctx, s.recomputeIdleSpeeds) })
 	loops.Go(func() { repeatUntilDone(ctx, func() { s.FlushProbes(ctx) }) })
 	loops.Wait()
 }
@@ -133,7 +135,17 @@ func (s *Service) recomputeSpeeds() {
 	s.recomputeSpeedsLocked()
 }
 
+// recomputeIdleSpeeds covers expiry and other nodes' probes while no batch of this node does.
+func (s *Service) recomputeIdleSpeeds() {
+	s.recomputeMutex.Lock()
+	defer s.recomputeMutex.Unlock()
+	if time.Since(s.recomputedAt) > batchInterval {
+		s.recomputeSpeedsLocked()
+	}
+}
+
 func (s *Service) recomputeSpeedsLocked() {
+	s.recomputedAt = time.Now()
 	changedSegmentIDs := s.engine.recomputeSpeeds(s.clock.Now())
 	if len(changedSegmentIDs) == 0 {
 		return
