@@ -4,6 +4,7 @@ import (
 	"context"
 	"log/slog"
 	"os"
+	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
@@ -13,6 +14,10 @@ import (
 	"covey.app/server/internal/config"
 )
 
+// gcPercent is the default of GOGC. Most of a node's heap is the road network and other lasting
+// state, so Go's own default of 100 would reserve far more room for garbage than a node needs.
+const gcPercent = 60
+
 func newServeCommand() *cli.Command {
 	return &cli.Command{
 		Name:  "serve",
@@ -21,6 +26,9 @@ func newServeCommand() *cli.Command {
 			settings, err := config.Load(env.ToMap(os.Environ()))
 			if err != nil {
 				return err
+			}
+			if os.Getenv("GOGC") == "" {
+				debug.SetGCPercent(gcPercent)
 			}
 			logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 			application, err := app.New(ctx, settings, clockwork.NewRealClock(), logger)

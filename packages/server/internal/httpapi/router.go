@@ -22,7 +22,6 @@ const (
 	// MaxAnonymousBodyBytes bounds the body of an operation that needs no token.
 	MaxAnonymousBodyBytes = 8 << 10
 
-	// maxHeaderBytes is the size of the read buffer that every open socket keeps.
 	maxHeaderBytes = 4 << 10
 	requestTimeout = 30 * time.Second
 	readTimeout    = time.Minute
@@ -58,9 +57,11 @@ type Dependencies struct {
 func NewRouter(trustedProxies []string, logger *slog.Logger) *fiber.App {
 	router := fiber.New(fiber.Config{
 		// Without Immutable, the next request overwrites the strings of this one.
-		Immutable:          true,
-		BodyLimit:          MaxBodyBytes,
-		ReadBufferSize:     maxHeaderBytes,
+		Immutable:      true,
+		BodyLimit:      MaxBodyBytes,
+		ReadBufferSize: maxHeaderBytes,
+		// Without it, every open WebSocket keeps the read buffer of its handshake.
+		ReduceMemoryUsage:  true,
 		ReadTimeout:        readTimeout,
 		WriteTimeout:       writeTimeout,
 		IdleTimeout:        idleTimeout,

@@ -13,6 +13,7 @@ import (
 	"covey.app/server/internal/apperror"
 	"covey.app/server/internal/community"
 	"covey.app/server/internal/region"
+	"covey.app/server/internal/roadgraph"
 )
 
 // The limits of one socket.
@@ -30,14 +31,12 @@ var (
 		fmt.Sprintf("A socket may hold %d channels and %d segment ids.", MaxChannelCount, MaxSegmentCount))
 )
 
-// channel is a parsed channel name. One of segmentList, region and routeID is set.
+// channel is a parsed channel name. One of segments, region and routeID is set.
 type channel struct {
-	name string
-	// segmentList is the comma-separated part of name. A slice of ids would triple its memory.
-	segmentList  string
-	segmentCount int
-	region       string
-	routeID      *uuid.UUID
+	name     string
+	segments []roadgraph.SegmentKey
+	region   string
+	routeID  *uuid.UUID
 	// watch is set while routeID is subscribed.
 	watch *community.Watch
 }
@@ -52,7 +51,11 @@ func parseChannel(name string) (*channel, error) {
 		segmentIDs := strings.Split(argument, ",")
 		isTooLong := func(segmentID string) bool { return len(segmentID) > maxSegmentIDLength }
 		if segmentListPattern.MatchString(argument) && !slices.ContainsFunc(segmentIDs, isTooLong) {
-			return &channel{name: name, segmentList: argument, segmentCount: len(segmentIDs)}, nil
+			segments := make([]roadgraph.SegmentKey, len(segmentIDs))
+			for index, segmentID := range segmentIDs {
+				segments[index] = roadgraph.NewSegmentKey(segmentID)
+			}
+			return &channel{name: name, segments: segments}, nil
 		}
 	case "incidents":
 		if region.IsValidName(argument) {
@@ -90,10 +93,10 @@ func (c *connection) subscribe(ctx context.Context, added channel) error {
 	state.mutex.Lock()
 	defer state.mutex.Unlock()
 	if _, isHeld := state.channels[added.name]; !isHeld {
-		if len(state.channels) >= MaxChannelCount || state.segmentCount+added.segmentCount > MaxSegmentCount {
+		if len(state.channels) >= MaxChannelCount || state.segmentCount+len(added.segments) > MaxSegmentCount {
 			return errTooManySubscriptions
 		}
-		state.segmentCount += added.segmentCount
+		state.segmentCount += len(added.segments)
 	}
 	state.channels[added.name] = added
 	if added.region != "" {
@@ -119,7 +122,7 @@ func (c *connection) unsubscribeAll() {
 func (c *connection) unsubscribeLocked(name string) {
 	removed := c.subscriptions.channels[name]
 	delete(c.subscriptions.channels, name)
-	c.subscriptions.segmentCount -= removed.segmentCount
+	c.subscriptions.segmentCount -= len(removed.segments)
 	if removed.region != "" {
 		c.hub.regions.remove(removed.region, c.outbox)
 	}

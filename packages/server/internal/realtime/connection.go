@@ -20,10 +20,10 @@ const HeartbeatInterval = 20 * time.Second
 // These pace and bound I/O, so they run on the system clock.
 const (
 	// updateInterval is the period at which a connection sends what has changed. Each has its own
-	// ticker, which spreads the work of many clients evenly.
+	// timer, which spreads the work of many clients evenly.
 	updateInterval = 3 * time.Second
 	// A phone's socket library answers a ping frame even while the app's timers are frozen.
-	pingInterval = 25 * time.Second
+	pingInterval = 24 * time.Second
 	readTimeout  = 60 * time.Second
 	writeTimeout = 10 * time.Second
 	closeTimeout = time.Second
@@ -46,7 +46,8 @@ var (
 	closeTooManySockets  = &closeReason{4429, "the account has too many open sockets"}
 )
 
-// connection is one client. One goroutine reads and handles its messages, and another writes.
+// connection is one client. Only its reader is a lasting goroutine. Everything else runs on
+// goroutines that end, because 10,000 stacks that once ran a query would hold 200 MB.
 type connection struct {
 	hub      *Hub
 	socket   *websocket.Conn
@@ -59,12 +60,14 @@ type connection struct {
 
 	subscriptions  subscriptions
 	heartbeatDueAt time.Time
+	pingDueAt      time.Time
 }
 
 func newConnection(hub *Hub, socket *websocket.Conn, identity account.Identity) *connection {
 	c := &connection{hub: hub, socket: socket, identity: identity, limiter: rate.NewLimiter(maxMessagesPerSecond, maxMessageBurst)}
 	c.ctx, c.close = context.WithCancelCause(context.Background())
-	c.outbox = newOutbox(func() { c.close(closeTooSlow) })
+	c.outbox = &outbox{write: c.writeMessages, onOverflow: func() { c.close(closeTooSlow) }}
+	c.pingDueAt = time.Now().Add(pingInterval)
 	c.subscriptions = subscriptions{channels: map[string]channel{}, speedRevision: hub.speedChanges.getRevision()}
 	return c
 }
@@ -76,22 +79,21 @@ func (c *connection) serve() {
 	} else {
 		defer c.hub.unregister(c)
 		c.queueHeartbeat()
+		c.outbox.flush()
+		time.AfterFunc(updateInterval, c.sendUpdates)
 	}
-	readingEnded := make(chan struct{})
-	var goroutines sync.WaitGroup
-	defer goroutines.Wait()
-	goroutines.Go(c.writeMessages)
-	// Closing has its own goroutine, since the reader and the writer can both be blocked.
-	goroutines.Add(1)
+	readingEnded, socketClosed := make(chan struct{}), make(chan struct{})
+	// Closing has its own goroutine, since the reader and a writer can both be blocked.
 	context.AfterFunc(c.ctx, func() {
-		defer goroutines.Done()
 		c.closeSocket(readingEnded)
+		close(socketClosed)
 	})
 
-	defer c.unsubscribeAll()
-	defer c.close(closeConnectionEnded)
-	defer close(readingEnded)
 	c.readMessages()
+	close(readingEnded)
+	c.close(closeConnectionEnded)
+	c.unsubscribeAll()
+	<-socketClosed
 }
 
 // closeSocket sends the close frame and waits briefly for the client's.
@@ -118,44 +120,49 @@ func (c *connection) readMessages() {
 			return
 		}
 		if c.checkToken(); c.ctx.Err() == nil {
-			c.outbox.add(encodeMessage(c.answerMessage(payload)))
+			var handler sync.WaitGroup
+			handler.Go(func() {
+				c.outbox.add(encodeMessage(c.answerMessage(payload)))
+				c.outbox.flush()
+			})
+			handler.Wait()
 		}
 	}
 }
 
-func (c *connection) writeMessages() {
-	updates, pings := time.Tick(updateInterval), time.Tick(pingInterval)
-	for {
-		var err error
-		select {
-		case <-c.ctx.Done():
-			return
-		case <-c.outbox.ready:
-			err = c.writeOutbox()
-		case <-pings:
-			err = c.socket.WriteControl(websocket.PingMessage, nil, time.Now().Add(writeTimeout))
-		case <-updates:
-			c.checkToken()
-			c.queueSpeedChanges()
-			c.queueCommunityUpdates()
-			c.queueHeartbeat()
-		}
-		if err != nil {
-			c.close(closeConnectionEnded)
-		}
+// sendUpdates schedules itself until the connection closes.
+func (c *connection) sendUpdates() {
+	if c.checkToken(); c.ctx.Err() != nil {
+		return
+	}
+	c.queueSpeedChanges()
+	c.queueCommunityUpdates()
+	c.queueHeartbeat()
+	c.outbox.flush()
+	c.sendPing()
+	time.AfterFunc(updateInterval, c.sendUpdates)
+}
+
+func (c *connection) writeMessages(messages [][]byte) {
+	err := c.socket.SetWriteDeadline(time.Now().Add(writeTimeout))
+	for index := 0; index < len(messages) && err == nil; index++ {
+		err = c.socket.WriteMessage(websocket.TextMessage, messages[index])
+	}
+	if err != nil {
+		c.close(closeConnectionEnded)
 	}
 }
 
-func (c *connection) writeOutbox() error {
-	if err := c.socket.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
-		return err
+// sendPing does nothing before the next ping is due.
+func (c *connection) sendPing() {
+	now := time.Now()
+	if now.Before(c.pingDueAt) {
+		return
 	}
-	for _, message := range c.outbox.takeAll() {
-		if err := c.socket.WriteMessage(websocket.TextMessage, message); err != nil {
-			return err
-		}
+	c.pingDueAt = now.Add(pingInterval)
+	if c.socket.WriteControl(websocket.PingMessage, nil, now.Add(writeTimeout)) != nil {
+		c.close(closeConnectionEnded)
 	}
-	return nil
 }
 
 // checkToken closes the connection once its access token has expired.

@@ -3,6 +3,7 @@ package realtime
 import (
 	"context"
 	"strings"
+	"sync"
 
 	"github.com/gofiber/contrib/v3/websocket"
 	"github.com/gofiber/fiber/v3"
@@ -14,13 +15,17 @@ import (
 // WebSocket cannot send an Authorization header.
 const bearerProtocol = "bearer"
 
+// writeBufferBytes fits most events. A socket holds such a buffer only while it writes.
+const writeBufferBytes = 4 << 10
+
 type identityKey struct{}
 
 // NewHandler returns the handler of GET /ws. It accepts any Origin, since no cookie authenticates it.
 func (h *Hub) NewHandler() fiber.Handler {
 	upgrade := websocket.New(func(socket *websocket.Conn) {
-		newConnection(h, socket, socket.Locals(identityKey{}).(account.Identity)).serve()
-	}, websocket.Config{Subprotocols: []string{bearerProtocol}})
+		// Returning releases the handshake's request, and leaves the socket open.
+		go newConnection(h, socket, socket.Locals(identityKey{}).(account.Identity)).serve()
+	}, websocket.Config{Subprotocols: []string{bearerProtocol}, WriteBufferSize: writeBufferBytes, WriteBufferPool: &sync.Pool{}})
 
 	return func(c fiber.Ctx) error {
 		ctx, cancel := context.WithTimeout(c.Context(), queryTimeout)

@@ -47,7 +47,7 @@ type Hub struct {
 	deps         Dependencies
 	metrics      metrics
 	regions      regionIndex
-	speedChanges speedChangeLog
+	speedChanges *speedChangeLog
 
 	mutex             sync.Mutex
 	connectionsByUser map[uuid.UUID][]*connection
@@ -61,7 +61,7 @@ func NewHub(deps Dependencies) *Hub {
 		deps:              deps,
 		metrics:           newMetrics(deps.Metrics),
 		regions:           regionIndex{subscribers: map[string]map[*outbox]bool{}},
-		speedChanges:      speedChangeLog{changes: map[string]speedChange{}},
+		speedChanges:      newSpeedChangeLog(),
 		connectionsByUser: map[uuid.UUID][]*connection{},
 	}
 	deps.Traffic.OnChange(hub.recordSpeedChanges)

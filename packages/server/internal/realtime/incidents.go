@@ -1,7 +1,6 @@
 package realtime
 
 import (
-	"runtime"
 	"slices"
 	"sync"
 
@@ -11,13 +10,17 @@ import (
 	"covey.app/server/internal/region"
 )
 
-// publishBatchSize is the number of writers that publish wakes before it yields to them. Thousands
-// of runnable writers would delay every request that arrives meanwhile.
-const publishBatchSize = 32
-
 // PublishIncident sends a change to the subscribers of every region that the incident touches.
+// It queues the event before it returns, and does not wait for the writes.
 func (h *Hub) PublishIncident(change incident.Change) {
-	h.regions.publish(h.listRegions(change.Incident), encodeMessage(newIncidentEvent(change)))
+	message := encodeMessage(newIncidentEvent(change))
+	var unflushed []*outbox
+	for _, subscriber := range h.regions.listSubscribers(h.listRegions(change.Incident)) {
+		if isFirst := subscriber.add(message); isFirst {
+			unflushed = append(unflushed, subscriber)
+		}
+	}
+	go flushOutboxes(unflushed)
 }
 
 func newIncidentEvent(change incident.Change) any {
@@ -70,19 +73,18 @@ func (x *regionIndex) remove(name string, subscriber *outbox) {
 	}
 }
 
-// publish adds message once to each outbox that is subscribed to any of names.
-func (x *regionIndex) publish(names []string, message []byte) {
+// listSubscribers returns once each outbox that is subscribed to any of names.
+func (x *regionIndex) listSubscribers(names []string) []*outbox {
 	x.mutex.RLock()
 	defer x.mutex.RUnlock()
-	addedCount := 0
+	var subscribers []*outbox
 	for index, name := range names {
+		subscribers = slices.Grow(subscribers, len(x.subscribers[name]))
 		for subscriber := range x.subscribers[name] {
 			if !slices.ContainsFunc(names[:index], func(earlier string) bool { return x.subscribers[earlier][subscriber] }) {
-				subscriber.add(message)
-				if addedCount++; addedCount%publishBatchSize == 0 {
-					runtime.Gosched()
-				}
+				subscribers = append(subscribers, subscriber)
 			}
 		}
 	}
+	return subscribers
 }

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"runtime/debug"
 
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
@@ -98,7 +99,12 @@ func (c *connection) answerMessage(payload []byte) any {
 	return api.RefusalMessage{Type: api.RefusalMessageTypeRefusal, ID: request.id, Code: refusal.Code, Reason: refusal.Message}
 }
 
-func (c *connection) handleRequest(request request) error {
+func (c *connection) handleRequest(request request) (err error) {
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("panic: %v\n%s", cause, debug.Stack())
+		}
+	}()
 	// Canceling a query discards its database connection, so a closing socket does not cancel it.
 	ctx, cancel := context.WithTimeout(context.Background(), queryTimeout)
 	defer cancel()

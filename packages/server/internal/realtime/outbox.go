@@ -1,32 +1,39 @@
 package realtime
 
 import (
+	"context"
 	"encoding/json"
+	"slices"
 	"sync"
+	"sync/atomic"
+	"time"
 )
 
-// maxOutboxBytes holds the burst of a whole feed poll. A client that falls further behind is dropped.
-const maxOutboxBytes = 1 << 20
+const (
+	// maxOutboxBytes holds the burst of a whole feed poll. A client that falls further behind is dropped.
+	maxOutboxBytes = 1 << 20
+	flushBatchSize = 64
+	// flushBatchTimeout is how long a blocked write delays the next batch.
+	flushBatchTimeout = 2 * time.Millisecond
+)
 
-// outbox queues the encoded messages of one connection. Adding never blocks.
+// outbox queues the encoded messages of one connection. Only flush can block.
 type outbox struct {
-	// ready has a value when messages may be waiting.
-	ready      chan struct{}
+	write      func(messages [][]byte)
 	onOverflow func()
 
-	mutex     sync.Mutex
-	messages  [][]byte
-	byteCount int
-}
-
-func newOutbox(onOverflow func()) *outbox {
-	return &outbox{ready: make(chan struct{}, 1), onOverflow: onOverflow}
+	mutex      sync.Mutex
+	messages   [][]byte
+	byteCount  int
+	isFlushing bool
 }
 
 // add queues message, which other outboxes may share. After an overflow it drops every
 // message, so a client never receives an event that follows a lost one.
-func (o *outbox) add(message []byte) {
+// The caller must flush when isFirst; otherwise the caller that added the first message does.
+func (o *outbox) add(message []byte) (isFirst bool) {
 	o.mutex.Lock()
+	isFirst = len(o.messages) == 0
 	o.byteCount += len(message)
 	hasOverflowed := o.byteCount > maxOutboxBytes
 	if !hasOverflowed {
@@ -35,24 +42,48 @@ func (o *outbox) add(message []byte) {
 	o.mutex.Unlock()
 	if hasOverflowed {
 		o.onOverflow()
-		return
 	}
-	select {
-	case o.ready <- struct{}{}:
-	default:
-	}
+	return isFirst
 }
 
-// takeAll returns the queued messages in order.
-func (o *outbox) takeAll() [][]byte {
+// flush writes until the queue is empty. It returns at once while another call does that.
+func (o *outbox) flush() {
 	o.mutex.Lock()
 	defer o.mutex.Unlock()
-	messages := o.messages
-	o.messages = nil
-	if o.byteCount <= maxOutboxBytes {
-		o.byteCount = 0
+	if o.isFlushing {
+		return
 	}
-	return messages
+	o.isFlushing = true
+	for len(o.messages) > 0 {
+		messages := o.messages
+		o.messages = nil
+		if o.byteCount <= maxOutboxBytes {
+			o.byteCount = 0
+		}
+		o.mutex.Unlock()
+		o.write(messages)
+		o.mutex.Lock()
+	}
+	o.isFlushing = false
+}
+
+// flushOutboxes flushes a batch at a time, because thousands of runnable goroutines would delay
+// every request that arrives meanwhile.
+func flushOutboxes(outboxes []*outbox) {
+	for batch := range slices.Chunk(outboxes, flushBatchSize) {
+		ctx, cancel := context.WithTimeout(context.Background(), flushBatchTimeout)
+		var flushedCount atomic.Int32
+		for _, box := range batch {
+			go func() {
+				box.flush()
+				if int(flushedCount.Add(1)) == len(batch) {
+					cancel()
+				}
+			}()
+		}
+		<-ctx.Done()
+		cancel()
+	}
 }
 
 // encodeMessage takes a message type of package api, whose encoding cannot fail.

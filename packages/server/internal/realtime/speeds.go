@@ -1,12 +1,15 @@
 package realtime
 
 import (
+	"bytes"
+	"cmp"
+	"fmt"
 	"math"
 	"slices"
-	"strings"
 	"sync"
 
 	"covey.app/server/internal/api"
+	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/traffic"
 )
 
@@ -14,16 +17,26 @@ import (
 // stay the same. Nearly every probe moves a median a little, so this saves most of a drive's data.
 const minSpeedChangeRatio = 0.05
 
-// speedChange is the last pushed state of a segment. A grey segment has no mph and no source.
+// speedChange is the last pushed state of a segment.
 type speedChange struct {
-	mph      float64
-	source   api.SpeedSource
-	color    api.TrafficColor
-	revision uint64
+	speed api.SegmentSpeed
+	// encoded is speed as JSON, which all of the segment's subscribers share.
+	encoded []byte
 }
 
-func (c speedChange) differsFrom(previous speedChange) bool {
-	return c.color != previous.color || c.source != previous.source || math.Abs(c.mph-previous.mph) >= minSpeedChangeRatio*previous.mph
+// loggedChange is small, so that the table that every connection scans stays in the CPU's cache.
+type loggedChange struct {
+	revision uint64
+	*speedChange
+}
+
+// isLargeChange accepts grey speeds, which have no mph and no source.
+func isLargeChange(previous, current api.SegmentSpeed) bool {
+	if previous.Mph == nil || current.Mph == nil {
+		return previous.Color != current.Color
+	}
+	return previous.Color != current.Color || *previous.Source != *current.Source ||
+		math.Abs(*current.Mph-*previous.Mph) >= minSpeedChangeRatio**previous.Mph
 }
 
 // speedChangeLog numbers the changes of speeds. A connection asks which of its segments changed
@@ -31,29 +44,32 @@ func (c speedChange) differsFrom(previous speedChange) bool {
 type speedChangeLog struct {
 	mutex    sync.RWMutex
 	revision uint64
-	changes  map[string]speedChange
+	changes  map[roadgraph.SegmentKey]loggedChange
+}
+
+func newSpeedChangeLog() *speedChangeLog {
+	return &speedChangeLog{changes: map[roadgraph.SegmentKey]loggedChange{}}
 }
 
 func (h *Hub) recordSpeedChanges(speeds traffic.Speeds, segmentIDs []string) {
-	network, changes := h.deps.Roads.Current(), make(map[string]speedChange, len(segmentIDs))
+	network, changed := h.deps.Roads.Current(), make([]api.SegmentSpeed, 0, len(segmentIDs))
 	for _, segmentID := range segmentIDs {
 		if segment, isFound := network.FindSegment(segmentID); isFound {
-			speed, _ := speeds.Get(segmentID)
-			changes[segmentID] = speedChange{mph: speed.Mph, source: speed.Source, color: speeds.GetColor(segmentID, segment.FreeFlowMph)}
+			changed = append(changed, speeds.Describe(segment.ID, segment.FreeFlowMph))
 		}
 	}
-	h.speedChanges.record(changes)
+	h.speedChanges.record(changed...)
 }
 
-// record gives the next revision to those of changes that are large enough.
-func (l *speedChangeLog) record(changes map[string]speedChange) {
+// record gives the next revision to those of speeds that changed enough.
+func (l *speedChangeLog) record(speeds ...api.SegmentSpeed) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	l.revision++
-	for segmentID, change := range changes {
-		if change.differsFrom(l.changes[segmentID]) {
-			change.revision = l.revision
-			l.changes[segmentID] = change
+	for _, speed := range speeds {
+		segment := roadgraph.NewSegmentKey(speed.SegmentID)
+		if previous, isLogged := l.changes[segment]; !isLogged || isLargeChange(previous.speed, speed) {
+			l.changes[segment] = loggedChange{l.revision, &speedChange{speed, encodeMessage(speed)}}
 		}
 	}
 }
@@ -64,42 +80,38 @@ func (l *speedChangeLog) getRevision() uint64 {
 	return l.revision
 }
 
-// listChanges returns the segments of channels that changed after revision since, and the current revision.
-func (l *speedChangeLog) listChanges(channels map[string]channel, since uint64) (segmentIDs []string, revision uint64) {
+// listChanges returns once each change of the channels' segments after revision since, and the current revision.
+func (l *speedChangeLog) listChanges(channels map[string]channel, since uint64) (changes []*speedChange, revision uint64) {
 	l.mutex.RLock()
 	defer l.mutex.RUnlock()
 	if l.revision == since {
 		return nil, since
 	}
 	for _, channel := range channels {
-		for segmentID := range strings.SplitSeq(channel.segmentList, ",") {
-			if l.changes[segmentID].revision > since {
-				segmentIDs = append(segmentIDs, segmentID)
+		for _, segment := range channel.segments {
+			if change := l.changes[segment]; change.revision > since {
+				changes = append(changes, change.speedChange)
 			}
 		}
 	}
-	slices.Sort(segmentIDs)
-	return slices.Compact(segmentIDs), l.revision
+	slices.SortFunc(changes, func(a, b *speedChange) int { return cmp.Compare(a.speed.SegmentID, b.speed.SegmentID) })
+	return slices.Compact(changes), l.revision
 }
 
 func (c *connection) queueSpeedChanges() {
-	deps, state := c.hub.deps, &c.subscriptions
+	state := &c.subscriptions
 	state.mutex.Lock()
-	segmentIDs, revision := c.hub.speedChanges.listChanges(state.channels, state.speedRevision)
+	changes, revision := c.hub.speedChanges.listChanges(state.channels, state.speedRevision)
 	state.speedRevision = revision
 	state.mutex.Unlock()
-	if len(segmentIDs) == 0 {
+	if len(changes) == 0 {
 		return
 	}
-	// Read after the revision, the speeds are at least as new as it.
-	speeds, network := deps.Traffic.GetSpeeds(), deps.Roads.Current()
-	event := api.SegmentSpeedEvent{Type: api.SegmentSpeedEventTypeSegmentSpeed, AsOf: deps.Clock.Now().UTC()}
-	for _, segmentID := range segmentIDs {
-		if segment, isFound := network.FindSegment(segmentID); isFound {
-			event.Speeds = append(event.Speeds, speeds.Describe(segmentID, segment.FreeFlowMph))
-		}
+	speeds := make([][]byte, len(changes))
+	for index, change := range changes {
+		speeds[index] = change.encoded
 	}
-	if len(event.Speeds) > 0 {
-		c.outbox.add(encodeMessage(event))
-	}
+	// This is an api.SegmentSpeedEvent, assembled from parts that are already encoded.
+	c.outbox.add(fmt.Appendf(nil, `{"type":%q,"asOf":%s,"speeds":[%s]}`,
+		api.SegmentSpeedEventTypeSegmentSpeed, encodeMessage(c.hub.deps.Clock.Now().UTC()), bytes.Join(speeds, []byte(","))))
 }
