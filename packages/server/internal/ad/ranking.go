@@ -2,6 +2,7 @@ package ad
 
 import (
 	"cmp"
+	"iter"
 	"slices"
 	"time"
 
@@ -45,10 +46,6 @@ type candidate struct {
 	segmentID string
 	// userCount is the user's impressions and reservations of the ad today.
 	userCount int
-}
-
-func compareCandidates(a, b candidate) int {
-	return cmp.Or(compareRanks(a.match.rank, b.match.rank), cmp.Compare(a.userCount, b.userCount))
 }
 
 // listSpansAfter returns the spans that follow segmentID. There are none for a probe that is off
@@ -129,23 +126,36 @@ func isSameTimeOfDay(a, b time.Time) bool {
 	return min(difference, 24*time.Hour-difference) <= habitWindow
 }
 
-// findCandidates returns each running ad that targets one of matches, which it sorts.
-func (c *catalog) findCandidates(matches []rankedSegments, now time.Time) []candidate {
+// findCandidates yields each running ad that targets one of matches, best rank first. It sorts matches.
+// Thousands of ads can qualify, so they are not collected.
+func (c *catalog) findCandidates(matches []rankedSegments, now time.Time) iter.Seq[candidate] {
 	slices.SortStableFunc(matches, func(a, b rankedSegments) int { return compareRanks(a.rank, b.rank) })
-	var candidates []candidate
-	isSeen, localNow := make([]bool, len(c.ads)), toLocalTime(now)
-	for matchIndex := range matches {
-		for _, segmentID := range matches[matchIndex].segmentIDs {
-			for _, adIndex := range c.adIndexes[segmentID] {
-				if isSeen[adIndex] {
-					continue
-				}
-				isSeen[adIndex] = true
-				if item := &c.ads[adIndex]; item.isRunning(localNow) && !c.isExhausted(item, localNow.date) {
-					candidates = append(candidates, candidate{ad: item, match: &matches[matchIndex], segmentID: segmentID})
+	localNow := toLocalTime(now)
+	return func(yield func(candidate) bool) {
+		isSeen := make([]bool, len(c.ads))
+		for matchIndex := range matches {
+			for _, segmentID := range matches[matchIndex].segmentIDs {
+				for _, adIndex := range c.adIndexes[segmentID] {
+					if isSeen[adIndex] {
+						continue
+					}
+					isSeen[adIndex] = true
+					item := &c.ads[adIndex]
+					if !item.isRunning(localNow) || c.isExhausted(item, localNow.date) {
+						continue
+					}
+					if !yield(candidate{ad: item, match: &matches[matchIndex], segmentID: segmentID}) {
+						return
+					}
 				}
 			}
 		}
 	}
-	return candidates
+}
+
+func isEmpty(candidates iter.Seq[candidate]) bool {
+	for range candidates {
+		return false
+	}
+	return true
 }

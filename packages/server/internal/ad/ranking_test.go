@@ -17,10 +17,8 @@ func buildRunningAd(title string, segmentIDs ...string) Ad {
 }
 
 func listRankedTitles(ads []Ad, matches []rankedSegments) []string {
-	candidates := newCatalog(1, ads).findCandidates(matches, getJanuaryTime(12, 7, 0))
-	slices.SortStableFunc(candidates, compareCandidates)
 	var titles []string
-	for _, item := range candidates {
+	for item := range newCatalog(1, ads).findCandidates(matches, getJanuaryTime(12, 7, 0)) {
 		titles = append(titles, item.ad.Title)
 	}
 	return titles
@@ -73,11 +71,12 @@ func TestRotationTakesTurnsAmongEqualAds(t *testing.T) {
 	best, worse := &rankedSegments{}, &rankedSegments{rank: rank{tier: 1}}
 	candidates := []candidate{{ad: &ads[0], match: best}, {ad: &ads[1], match: best}, {ad: &ads[2], match: best}, {ad: &ads[3], match: worse}}
 
-	var adRotation rotation
-	var actual []int
+	adRotation := newRotation()
+	var actual []string
 	for range 6 {
-		actual = append(actual, adRotation.chooseCandidate(candidates, api.AdKindBanner))
+		chosen, _ := adRotation.chooseCandidate(slices.Values(candidates), api.AdKindBanner)
+		actual = append(actual, chosen.ad.Title)
 	}
 
-	require.Equal(t, []int{0, 1, 2, 0, 1, 2}, actual)
+	require.Equal(t, []string{"first", "second", "third", "first", "second", "third"}, actual)
 }

@@ -4,7 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
+	"iter"
+	"maps"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,11 +30,11 @@ type adDelivery struct {
 
 // reserveBest reserves the best of candidates that the user may still have, or returns nil.
 // Each attempt is its own transaction, so none holds the locks of two ads.
-func (s *Service) reserveBest(ctx context.Context, ads *catalog, candidates []candidate, userID uuid.UUID, kind api.AdKind, now time.Time) (*api.AdDelivery, error) {
+func (s *Service) reserveBest(ctx context.Context, ads *catalog, candidates iter.Seq[candidate], userID uuid.UUID, kind api.AdKind, now time.Time) (*api.AdDelivery, error) {
 	if err := s.releaseExpiredDeliveries(ctx, now); err != nil {
 		return nil, err
 	}
-	day := phoenixtime.FormatDate(now)
+	day, isAttempted := phoenixtime.FormatDate(now), map[uuid.UUID]bool{}
 	for {
 		var delivery *api.AdDelivery
 		err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -41,12 +42,12 @@ func (s *Service) reserveBest(ctx context.Context, ads *catalog, candidates []ca
 			if err != nil {
 				return err
 			}
-			if candidates = usage.filterCandidates(candidates); len(candidates) == 0 {
+			maps.Copy(usage.isExcluded, isAttempted)
+			chosen, isFound := s.rotation.chooseCandidate(usage.filterCandidates(candidates), kind)
+			if !isFound {
 				return nil
 			}
-			index := s.rotation.chooseCandidate(candidates, kind)
-			chosen := candidates[index]
-			candidates = slices.Delete(candidates, index, index+1)
+			isAttempted[chosen.ad.ID] = true
 			if err := lockAndCheckDailyLimit(tx, ads, chosen.ad, day); err != nil {
 				return err
 			}

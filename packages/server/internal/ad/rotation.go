@@ -1,6 +1,8 @@
 package ad
 
 import (
+	"cmp"
+	"iter"
 	"sync"
 
 	"github.com/google/uuid"
@@ -13,34 +15,33 @@ import (
 type rotation struct {
 	mutex       sync.Mutex
 	choiceCount int64
-	// lastChoices holds the value of choiceCount when each ad was last chosen.
-	lastChoices map[rotationKey]int64
+	// lastChoices holds, by kind and ad id, the value of choiceCount when the ad was last chosen.
+	lastChoices map[api.AdKind]map[uuid.UUID]int64
 }
 
-type rotationKey struct {
-	adID uuid.UUID
-	kind api.AdKind
+func newRotation() *rotation {
+	return &rotation{lastChoices: map[api.AdKind]map[uuid.UUID]int64{api.AdKindBanner: {}, api.AdKindAudio: {}}}
 }
 
-// chooseCandidate returns the index of the best candidate: the lowest rank, then the
-// ad that the user had least today, then the ad that this node chose least recently.
-// candidates must not be empty.
-func (r *rotation) chooseCandidate(candidates []candidate, kind api.AdKind) int {
+// chooseCandidate returns the best of candidates, which come in order of rank: the lowest rank,
+// then the ad that the user had least today, then the ad that this node chose least recently.
+func (r *rotation) chooseCandidate(candidates iter.Seq[candidate], kind api.AdKind) (best candidate, isFound bool) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	if r.lastChoices == nil {
-		r.lastChoices = map[rotationKey]int64{}
-	}
-
-	getKey := func(index int) rotationKey { return rotationKey{candidates[index].ad.ID, kind} }
-	bestIndex := 0
-	for index := range candidates {
-		order := compareCandidates(candidates[index], candidates[bestIndex])
-		if order < 0 || (order == 0 && r.lastChoices[getKey(index)] < r.lastChoices[getKey(bestIndex)]) {
-			bestIndex = index
+	lastChoices := r.lastChoices[kind]
+	var bestLastChoice int64
+	for item := range candidates {
+		if isFound && item.match.rank != best.match.rank {
+			break
+		}
+		lastChoice := lastChoices[item.ad.ID]
+		if !isFound || cmp.Or(cmp.Compare(item.userCount, best.userCount), cmp.Compare(lastChoice, bestLastChoice)) < 0 {
+			best, bestLastChoice, isFound = item, lastChoice, true
 		}
 	}
-	r.choiceCount++
-	r.lastChoices[getKey(bestIndex)] = r.choiceCount
-	return bestIndex
+	if isFound {
+		r.choiceCount++
+		lastChoices[best.ad.ID] = r.choiceCount
+	}
+	return best, isFound
 }

@@ -30,10 +30,10 @@ type Service struct {
 	progress ProgressSource
 
 	catalogs catalogCache
-	rotation rotation
+	rotation *rotation
 }
 
 // NewService returns a service that loads its ads on first use.
 func NewService(db *gorm.DB, clock clockwork.Clock, networks *roadgraph.Store, routes *route.Service, trips *trip.Service, progress ProgressSource) *Service {
-	return &Service{db: db, clock: clock, networks: networks, routes: routes, trips: trips, progress: progress}
+	return &Service{db: db, clock: clock, networks: networks, routes: routes, trips: trips, progress: progress, rotation: newRotation()}
 }

@@ -29,7 +29,7 @@ func (s *Service) ReserveNextAd(ctx context.Context, user account.User, request 
 		return nil, err
 	}
 	candidates := ads.findCandidates(matches, now)
-	if len(candidates) == 0 {
+	if isEmpty(candidates) {
 		return nil, nil
 	}
 	return s.reserveBest(ctx, ads, candidates, user.ID, request.Kind, now)

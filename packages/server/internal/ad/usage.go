@@ -1,6 +1,7 @@
 package ad
 
 import (
+	"iter"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,8 +25,9 @@ SELECT 'hidden', ad_id, false, false FROM hidden_ads WHERE user_id = @user_id`
 type userUsage struct {
 	kind api.AdKind
 	// todayCounts holds impressions and reservations by ad id.
-	todayCounts  map[uuid.UUID]int
-	isHidden     map[uuid.UUID]bool
+	todayCounts map[uuid.UUID]int
+	// isExcluded holds the ads that the user hid, or that this request failed to reserve.
+	isExcluded   map[uuid.UUID]bool
 	pendingCount int
 	// hasRecentAd is true when an ad is reserved or started within AudioInterval.
 	hasRecentAd bool
@@ -46,11 +48,11 @@ func lockAndReadUsage(tx *gorm.DB, userID uuid.UUID, kind api.AdKind, now time.T
 		"interval_start": now.Add(-AudioInterval), "since": phoenixtime.StartOfDay(now).Add(-AudioInterval),
 	}).Scan(&rows).Error
 
-	usage := userUsage{kind: kind, todayCounts: map[uuid.UUID]int{}, isHidden: map[uuid.UUID]bool{}}
+	usage := userUsage{kind: kind, todayCounts: map[uuid.UUID]int{}, isExcluded: map[uuid.UUID]bool{}}
 	for _, row := range rows {
 		switch row.State {
 		case "hidden":
-			usage.isHidden[row.AdID] = true
+			usage.isExcluded[row.AdID] = true
 		case "pending":
 			usage.pendingCount++
 		}
@@ -62,17 +64,17 @@ func lockAndReadUsage(tx *gorm.DB, userID uuid.UUID, kind api.AdKind, now time.T
 	return usage, err
 }
 
-// filterCandidates keeps, in place, the candidates that the user may still have, and sets their userCount.
-func (u userUsage) filterCandidates(candidates []candidate) []candidate {
-	if u.pendingCount >= MaxPendingDeliveries || (u.kind == api.AdKindAudio && u.hasRecentAd) {
-		return nil
-	}
-	result := candidates[:0]
-	for _, item := range candidates {
-		item.userCount = u.todayCounts[item.ad.ID]
-		if !u.isHidden[item.ad.ID] && item.userCount < item.ad.getCap(u.kind) {
-			result = append(result, item)
+// filterCandidates yields the candidates that the user may still have, with their userCount.
+func (u userUsage) filterCandidates(candidates iter.Seq[candidate]) iter.Seq[candidate] {
+	return func(yield func(candidate) bool) {
+		if u.pendingCount >= MaxPendingDeliveries || (u.kind == api.AdKindAudio && u.hasRecentAd) {
+			return
+		}
+		for item := range candidates {
+			item.userCount = u.todayCounts[item.ad.ID]
+			if !u.isExcluded[item.ad.ID] && item.userCount < item.ad.getCap(u.kind) && !yield(item) {
+				return
+			}
 		}
 	}
-	return result
 }
