@@ -1,11 +1,14 @@
 import Geolocation, {
+  type GeolocationError,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 import { FakeAppLifecycle, FakeClock } from '../../../dev/fakes';
 import {
   CURRENT_FIX_TIMEOUT_MS,
   MAX_CURRENT_FIX_AGE_MS,
   NativeLocationProvider,
+  WATCH_RETRY_DELAY_MS,
 } from './NativeLocationProvider';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -136,4 +139,35 @@ it('starts no foreground service without permission', async () => {
 
   await expect(location.startBackgroundSession(NOTIFICATION)).rejects.toThrow();
   expect(foregroundService.start).not.toHaveBeenCalled();
+});
+
+describe('after a watch error', () => {
+  const originalOs = Platform.OS;
+  afterEach(() => (Platform.OS = originalOs));
+
+  function failWatch(os: 'android' | 'ios') {
+    Platform.OS = os;
+    const context = setUp();
+    context.location.watchFixes(jest.fn());
+    watchPosition.mock.lastCall?.[1]?.({ code: 2 } as GeolocationError);
+    return context;
+  }
+
+  it.each([
+    ['android', 2],
+    ['ios', 1],
+  ] as const)('on %s has started %d watches', (os, expected) => {
+    failWatch(os).clock.advance(WATCH_RETRY_DELAY_MS);
+
+    expect(watchPosition).toHaveBeenCalledTimes(expected);
+  });
+
+  it('keeps a watch that delivers again', () => {
+    const { clock, emitPosition } = failWatch('android');
+
+    emitPosition({});
+    clock.advance(WATCH_RETRY_DELAY_MS);
+
+    expect(clearWatch).not.toHaveBeenCalled();
+  });
 });

@@ -25,6 +25,8 @@ export const CURRENT_FIX_TIMEOUT_MS = 15_000;
 /** A new watch starts with the system's cached fix, however old. */
 export const MAX_CURRENT_FIX_AGE_MS = 10_000;
 
+export const WATCH_RETRY_DELAY_MS = 10_000;
+
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
   distanceFilter: 0,
@@ -75,6 +77,7 @@ async function promptForPermission(): Promise<void> {
 export class NativeLocationProvider implements LocationProvider {
   private readonly fixes = new Emitter<LocationFix>();
   private watchId: number | null = null;
+  private cancelRetry: Unsubscribe | undefined;
   private hasBackgroundSession = false;
   private hasPromptedOnAndroid = false;
 
@@ -166,21 +169,36 @@ export class NativeLocationProvider implements LocationProvider {
       this.fixes.listenerCount > 0 &&
       (this.hasBackgroundSession || appLifecycle.isForeground()) &&
       this.readPermission() === 'granted';
-    if (shouldWatch) {
-      this.watchId ??= Geolocation.watchPosition(
-        position => {
-          // A negative accuracy marks an invalid position on iOS.
-          if (position.coords.accuracy >= 0) {
-            this.fixes.emit(toFix(position));
-          }
-        },
-        // The watch survives an error; listeners notice the gap in fixes.
-        () => {},
-        WATCH_OPTIONS
-      );
-    } else if (this.watchId !== null) {
-      Geolocation.clearWatch(this.watchId);
-      this.watchId = null;
-    }
+    if (!shouldWatch) return this.clearWatch();
+    this.watchId ??= Geolocation.watchPosition(
+      position => this.handlePosition(position),
+      () => this.handleWatchError(),
+      WATCH_OPTIONS
+    );
+  }
+
+  private clearWatch(): void {
+    this.cancelRetry?.();
+    if (this.watchId !== null) Geolocation.clearWatch(this.watchId);
+    this.watchId = null;
+  }
+
+  private handlePosition(position: GeolocationResponse): void {
+    this.cancelRetry?.();
+    // A negative accuracy marks an invalid position on iOS.
+    if (position.coords.accuracy >= 0) this.fixes.emit(toFix(position));
+  }
+
+  /**
+   * On Android a watch that starts while the system's Location is off never
+   * delivers. On iOS a watch survives errors and cannot restart in the background.
+   */
+  private handleWatchError(): void {
+    if (Platform.OS !== 'android') return;
+    this.cancelRetry?.();
+    this.cancelRetry = this.dependencies.clock.setTimeout(() => {
+      this.clearWatch();
+      this.updateWatch();
+    }, WATCH_RETRY_DELAY_MS);
   }
 }
