@@ -1,5 +1,6 @@
 // What is said during a drive. Each text is built at playback from the current
 // state, so its distance is current and an obsolete one is never spoken.
+import { canSpeakAdvice } from '../drive/advice';
 import { findUpcomingPass } from '../drive/alerts';
 import { isConnectionLost, isOffsetKnown } from '../drive/signal';
 import type { Advice, DriveEffect, DriveState, Notice } from '../drive/types';
@@ -78,7 +79,7 @@ export function describeEffect(
         : null;
     }
     case 'advice':
-      return state.advice === effect.advice
+      return canSpeakAdvice(state, effect.advice)
         ? describeAdvice(effect.advice, state)
         : null;
     case 'routeSwitched':

@@ -20,12 +20,12 @@ export function AudioAdProvider({ children }: PropsWithChildren) {
       audioQueue,
       getConditions: () => {
         const state = drive.getState();
-        const { audioEnabled, sharingEnabled } = getCachedUser(session);
+        const { audioEnabled } = getCachedUser(session);
         return (
           state && {
             ...getDriveConditions(state),
             audioEnabled,
-            sharingEnabled,
+            sharingEnabled: state.settings.sharingEnabled,
           }
         );
       },

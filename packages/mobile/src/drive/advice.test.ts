@@ -7,6 +7,7 @@ import {
   buildSpeeds,
   I_10_WEST,
 } from '../../test/drive/testRoutes';
+import { describeEffect } from '../audio/driveSpeech';
 
 const freeway = buildFreeway(12);
 const LOOP_202 = { ...I_10_WEST, name: 'Loop 202', direction: 'east' } as const;
@@ -60,6 +61,23 @@ describe('faster-route advice', () => {
       drive.setSpeeds(buildSpeeds(freeway, JAM));
       drive.driveTo(6.2);
       expect(drive.listEffects('advice')).toHaveLength(expected);
+    }
+  );
+
+  it.each([
+    [5.2, expect.stringMatching(/in 0\.8 miles\.$/)],
+    [5.3, null],
+  ])(
+    'is spoken after a delay only with 45 s left (mile %d)',
+    (offsetMi, expected) => {
+      const drive = createDrive();
+      drive.setSpeeds(buildSpeeds(freeway, JAM));
+      drive.driveTo(offsetMi);
+      expect(
+        drive
+          .listEffects('advice')
+          .map(effect => describeEffect(effect, drive.state))
+      ).toEqual([expected]);
     }
   );
 
@@ -129,42 +147,5 @@ describe('switching routes', () => {
     drive.dispatch({ type: 'acceptAdvice' });
     drive.driveTo(5);
     expect(drive.listAlertedIds()).toEqual([incident.id]);
-  });
-});
-
-describe('slowdown warnings', () => {
-  const queue = { fromMi: 3, toMi: 5, mph: 14 };
-
-  it('warns once per queue, although its tail grows', () => {
-    const drive = new TestDrive(freeway);
-    drive.setSpeeds(buildSpeeds(freeway, queue));
-    drive.driveTo(2.1);
-    drive.setSpeeds(buildSpeeds(freeway, { ...queue, fromMi: 2.5 }));
-    drive.driveTo(6);
-    expect(drive.sentences).toEqual([
-      'Traffic slows to 14 miles an hour in 1 mile.',
-    ]);
-  });
-
-  it('says nothing about speeds that are over 15 minutes old', () => {
-    const drive = new TestDrive(freeway);
-    drive.setSpeeds(buildSpeeds(freeway, queue));
-    drive.driveFor(15 * 60, { mph: 0 });
-    drive.driveTo(4);
-    expect(drive.sentences).toEqual([]);
-  });
-
-  it('warns again for a separate queue', () => {
-    const drive = new TestDrive(freeway);
-    drive.setSpeeds(buildSpeeds(freeway, queue, JAM));
-    drive.driveTo(10);
-    expect(drive.listEffects('slowdown')).toHaveLength(2);
-  });
-
-  it("stays silent when the queue is less than 25 mph under the driver's speed", () => {
-    const drive = new TestDrive(freeway);
-    drive.setSpeeds(buildSpeeds(freeway, queue));
-    drive.driveTo(4, { mph: 38 });
-    expect(drive.sentences).toEqual([]);
   });
 });

@@ -19,6 +19,8 @@ import type {
 
 export const MIN_SAVING_MIN = 3;
 export const MIN_ADVICE_LEAD_SECONDS = 45;
+/** The time from an offer to its first word. */
+const CHIME_ALLOWANCE_SECONDS = 2;
 /** Earlier advice would be forgotten, or out of date at the divergence point. */
 export const MAX_ADVICE_LEAD_SECONDS = 240;
 
@@ -33,6 +35,15 @@ export function getSecondsToOffset(
   return Math.min(
     getTravelMin(active, progress.offsetMi, offsetMi) * 60,
     (distanceMi / motion.lastSpeedMph) * 3600
+  );
+}
+
+/** False for advice that a call or an alert has delayed until a safe turn is in doubt. */
+export function canSpeakAdvice(state: DriveState, advice: Advice): boolean {
+  return (
+    state.advice === advice &&
+    isOffsetKnown(state) &&
+    getSecondsToOffset(state, advice.offsetMi) >= MIN_ADVICE_LEAD_SECONDS
   );
 }
 
@@ -75,7 +86,7 @@ function isDue(state: DriveState, point: DivergencePoint): boolean {
   }
   const leadSeconds = getSecondsToOffset(state, point.offsetMi);
   return (
-    leadSeconds >= MIN_ADVICE_LEAD_SECONDS &&
+    leadSeconds >= MIN_ADVICE_LEAD_SECONDS + CHIME_ALLOWANCE_SECONDS &&
     leadSeconds <= MAX_ADVICE_LEAD_SECONDS
   );
 }

@@ -7,10 +7,11 @@ import {
   buildPath,
   type Corner,
 } from '../../test/drive/testRoutes';
+import { METERS_PER_MILE } from '../helpers/geometry';
 import type { RoutePath } from './types';
 
-/** Noise decides whether an incident this near an end of the range is in it. */
-const MARGIN_MI = 0.05;
+/** The rounding of an encoded polyline, added to a fix's noise. */
+const ROUNDING_ERROR_M = 2;
 const STEPS: Corner[] = [
   [0, 1],
   [1, 0],
@@ -97,24 +98,38 @@ function runScenario(scenario: Scenario) {
   });
   const drive = new TestDrive(path, { alertDistanceMi });
   drive.car = new TestCar(path, 0, scenario.noiseSeed);
-  const inRangeIds = new Set<string>();
+  const positionErrorMi = (noiseM + ROUNDING_ERROR_M) / METERS_PER_MILE;
+  const lateIds = new Set<string>();
+  const outOfRangeIds = new Set<string>();
   let second = 0;
 
+  /** A positive `insetMi` narrows the alert range at both ends. */
+  function isInRange(offsetsMi: number[], insetMi: number) {
+    return offsetsMi
+      .map(offsetMi => offsetMi - drive.car.offsetMi)
+      .some(
+        aheadMi => aheadMi > insetMi && aheadMi < alertDistanceMi - insetMi
+      );
+  }
+
   function driveOneSecond(mph: number, hasFix: boolean) {
+    const earlierIds = drive.listAlertedIds();
+    drive.driveFor(1, { mph, noiseM, fix: hasFix ? {} : null });
     const known = plans.filter(plan => plan.appearsAtSecond <= second);
     if (known.some(plan => plan.appearsAtSecond === second)) {
       drive.setIncidents(known.map(plan => plan.incident));
     }
     second++;
-    drive.driveFor(1, { mph, noiseM, fix: hasFix ? {} : null });
-    for (const { incident, offsetsMi } of hasFix ? known : []) {
-      const isInRange = offsetsMi
-        .map(offsetMi => offsetMi - drive.car.offsetMi)
-        .some(
-          aheadMi =>
-            aheadMi > MARGIN_MI && aheadMi < alertDistanceMi - MARGIN_MI
-        );
-      if (isInRange) inRangeIds.add(incident.id);
+    if (!hasFix) return;
+    const alertedIds = drive.listAlertedIds();
+    for (const { incident, offsetsMi } of known) {
+      const { id } = incident;
+      if (earlierIds.includes(id)) continue;
+      if (!alertedIds.includes(id)) {
+        if (isInRange(offsetsMi, positionErrorMi)) lateIds.add(id);
+      } else if (!isInRange(offsetsMi, -positionErrorMi)) {
+        outOfRangeIds.add(id);
+      }
     }
   }
 
@@ -124,14 +139,15 @@ function runScenario(scenario: Scenario) {
     }
   }
   while (drive.car.offsetMi < path.line.lengthMi) driveOneSecond(60, true);
-  return { alertedIds: drive.listAlertedIds(), inRangeIds: [...inRangeIds] };
+  return { alertedIds: drive.listAlertedIds(), lateIds, outOfRangeIds };
 }
 
-it('alerts exactly once for each incident in range, and never for one off the route', () => {
+it('alerts once, at the first fix in range, and never out of range or off the route', () => {
   fc.assert(
     fc.property(scenarioArbitrary, scenario => {
-      const { alertedIds, inRangeIds } = runScenario(scenario);
-      expect(alertedIds).toEqual(expect.arrayContaining(inRangeIds));
+      const { alertedIds, lateIds, outOfRangeIds } = runScenario(scenario);
+      expect([...lateIds]).toEqual([]);
+      expect([...outOfRangeIds]).toEqual([]);
       expect(alertedIds).toEqual([...new Set(alertedIds)]);
       expect(alertedIds.filter(id => id.startsWith('off'))).toEqual([]);
     }),
