@@ -19,6 +19,7 @@ type hierarchy struct {
 	ranks      []rank  // by vertex
 	firstEdges []int32 // by rank, with one more for the end
 	heads      []rank  // by edge
+	parents    []rank  // by rank, in the elimination tree; noRank for a root
 	arcEdges   []int32 // by arc of graph; unused for a loop
 	// searchPool holds *upwardSearch values, which are as large as the graph.
 	searchPool sync.Pool
@@ -30,11 +31,15 @@ func newHierarchy(graph *turnGraph) *hierarchy {
 	for position, eliminated := range order {
 		h.ranks[eliminated] = rank(position)
 	}
+	h.parents = slices.Repeat([]rank{noRank}, len(order))
 	for position, eliminated := range order {
 		for _, neighbor := range upperNeighbors[eliminated] {
 			h.heads = append(h.heads, h.ranks[neighbor])
 		}
-		slices.Sort(h.heads[h.firstEdges[position]:])
+		if heads := h.heads[h.firstEdges[position]:]; len(heads) > 0 {
+			slices.Sort(heads)
+			h.parents[position] = heads[0]
+		}
 		h.firstEdges[position+1] = int32(len(h.heads))
 	}
 	h.arcEdges = make([]int32, len(graph.arcs))
@@ -107,12 +112,4 @@ func (h *hierarchy) findEdge(a, b rank) int32 {
 	low, high := min(a, b), max(a, b)
 	offset, _ := slices.BinarySearch(h.heads[h.firstEdges[low]:h.firstEdges[low+1]], high)
 	return h.firstEdges[low] + int32(offset)
-}
-
-// getParent returns the parent of r in the elimination tree, or noRank.
-func (h *hierarchy) getParent(r rank) rank {
-	if h.firstEdges[r] == h.firstEdges[r+1] {
-		return noRank
-	}
-	return h.heads[h.firstEdges[r]]
 }

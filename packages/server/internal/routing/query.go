@@ -70,19 +70,23 @@ func (m *metric) searchUpward(terminals []terminal, weights []weight) *upwardSea
 	for _, terminal := range terminals {
 		start := m.ranks[terminal.vertex]
 		search.costs[start], search.previous[start] = min(search.costs[start], terminal.cost), noRank
-		for r := start; r != noRank && !search.isVisited[r]; r = m.getParent(r) {
+		for r := start; r != noRank && !search.isVisited[r]; r = m.parents[r] {
 			search.isVisited[r] = true
 			search.visited = append(search.visited, r)
 		}
 	}
 	slices.Sort(search.visited)
 
-	costs := search.costs
+	costs, previous := search.costs, search.previous
 	for _, r := range search.visited {
-		baseCost := costs[r]
-		for edge := m.firstEdges[r]; edge < m.firstEdges[r+1]; edge++ {
-			if head, cost := m.heads[edge], baseCost+weights[edge].cost; cost < costs[head] {
-				costs[head], search.previous[head] = cost, r
+		baseCost, firstEdge, endEdge := costs[r], m.firstEdges[r], m.firstEdges[r+1]
+		if baseCost == infinity {
+			continue
+		}
+		edgeWeights := weights[firstEdge:endEdge]
+		for index, head := range m.heads[firstEdge:endEdge] {
+			if cost := baseCost + edgeWeights[index].cost; cost < costs[head] {
+				costs[head], previous[head] = cost, r
 			}
 		}
 	}
