@@ -155,6 +155,24 @@ func TestStopOnTheWrongCarriagewayUsesTheRightOne(t *testing.T) {
 	assert.Equal(t, findPath(t, planner, crossTown...).SegmentIDs(), actual.SegmentIDs())
 }
 
+func TestStopOnARampThatLeadsTheWrongWayAddsNoDetour(t *testing.T) {
+	planner := routing.NewPlanner(roadgraphtest.NewGrid(t))
+	onWestboundRamp := at(2.85, 2.546)
+
+	actual := findPath(t, planner, crossTown[0], onWestboundRamp, crossTown[1])
+
+	assert.Equal(t, findPath(t, planner, crossTown...).SegmentIDs(), actual.SegmentIDs())
+}
+
+func TestStopOnARampSelectsItsInterchange(t *testing.T) {
+	planner := routing.NewPlanner(roadgraphtest.NewGrid(t))
+	onEastboundRamp := at(3.1, 2.436)
+
+	path := findPath(t, planner, at(3, 0.5), onEastboundRamp, at(6, 0.5))
+
+	assert.Contains(t, listRoadNames(path), "I-10")
+}
+
 func TestUnusableWaypointIsNamedInTheError(t *testing.T) {
 	builder := roadgraphtest.NewGridBuilder()
 	builder.AddWay(map[string]string{"highway": "residential"}, at(12, 0), at(13, 0))

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"slices"
 
+	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
 	"covey.app/server/internal/geo"
 	"covey.app/server/internal/roadgraph"
@@ -17,7 +18,9 @@ const (
 	tieDistanceMi = 3 / geo.MetersPerMile
 	// streetPreferenceMi is how much farther a street can be than a freeway and still take a start or an end.
 	streetPreferenceMi = 40 / geo.MetersPerMile
-	maxCandidateCount  = 12
+	// interchangeRadiusMi is how much farther than the nearest ramp the other roads of its interchange can be.
+	interchangeRadiusMi = 100 / geo.MetersPerMile
+	maxCandidateCount   = 12
 )
 
 // snapWaypoints returns, for each waypoint, the positions that can stand for it.
@@ -30,7 +33,12 @@ func snapWaypoints(network *roadgraph.Network, waypoints []geo.Point) ([][]roadg
 		} else if err != nil {
 			return nil, err
 		}
-		candidates[index] = listCandidates(network, waypoint, nearest, index == 0 || index == len(waypoints)-1)
+		isPathEnd := index == 0 || index == len(waypoints)-1
+		if !isPathEnd && nearest.Segment.Road.Class == api.RoadClassRamp {
+			candidates[index] = listInterchangeCandidates(network, waypoint, nearest)
+		} else {
+			candidates[index] = listCandidates(network, waypoint, nearest, isPathEnd)
+		}
 	}
 	return candidates, nil
 }
@@ -64,4 +72,29 @@ func listCandidates(network *roadgraph.Network, waypoint geo.Point, nearest road
 		return !isOtherCarriageway && geo.DistanceMi(position.Point, nearest.Point) > tieDistanceMi
 	})
 	return positions[:min(len(positions), maxCandidateCount)]
+}
+
+// listInterchangeCandidates returns the roads around a stop on a ramp, once per direction. Such a stop
+// means the interchange: its nearest ramp may lead the wrong way, and force a turn at the next exit.
+func listInterchangeCandidates(network *roadgraph.Network, waypoint geo.Point, nearest roadgraph.Position) []roadgraph.Position {
+	var candidates []roadgraph.Position
+	for _, position := range network.FindNearby(waypoint, nearest.DistanceMi+interchangeRadiusMi) {
+		isListed := slices.ContainsFunc(candidates, func(nearer roadgraph.Position) bool { return isSameRoadway(nearer, position) })
+		if !isListed && position.Segment.IsConnected && position.Segment.Road.Class != api.RoadClassResidential {
+			candidates = append(candidates, position)
+		}
+	}
+	return candidates[:min(len(candidates), maxCandidateCount)]
+}
+
+// isSameRoadway reports whether position is on another segment of the roadway of nearer. Parallel
+// ramps share a name and a heading, so a ramp that is nearest between its ends is another roadway.
+func isSameRoadway(nearer, position roadgraph.Position) bool {
+	road, nearerRoad := position.Segment.Road, nearer.Segment.Road
+	isBetweenEnds := position.OffsetMi > tieDistanceMi && position.OffsetMi < position.Segment.LengthMi-tieDistanceMi
+	if road.Class == api.RoadClassRamp && isBetweenEnds {
+		return false
+	}
+	return road.Name == nearerRoad.Name && road.Class == nearerRoad.Class &&
+		geo.HeadingDifferenceDeg(position.HeadingDeg, nearer.HeadingDeg) < 45
 }
