@@ -9,6 +9,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/adaptor"
@@ -39,10 +40,11 @@ func getIdentity(ctx context.Context) account.Identity {
 func newAuthorizationMiddleware(operations routers.Router, deps Dependencies) fiber.Handler {
 	authRule := ratelimit.Rule{Name: "auth", Limit: deps.AuthRateLimitPerMinute, Window: time.Minute}
 	return func(c fiber.Ctx) error {
-		route, err := findOperation(c, operations)
+		matched, err := findOperation(c, operations)
 		if err != nil {
 			return err
 		}
+		route := matched.Route
 		c.Locals(operationIDKey{}, route.Operation.OperationID)
 		if slices.Contains(rateLimitedPaths, route.Path) {
 			if err := deps.Limiter.CountRequest(c.Context(), authRule, getClientNetwork(c)); err != nil {
@@ -86,19 +88,20 @@ func replaceDeletedCallerError(ctx context.Context, accounts *account.Service, e
 	return cmp.Or(sessionError, err)
 }
 
-func findOperation(c fiber.Ctx, operations routers.Router) (*routers.Route, error) {
+// findOperation returns the request with its operation and path parameters.
+func findOperation(c fiber.Ctx, operations routers.Router) (*openapi3filter.RequestValidationInput, error) {
 	request, err := adaptor.ConvertRequest(c, false)
 	if err != nil {
 		return nil, fiber.ErrBadRequest
 	}
-	route, _, err := operations.FindRoute(request)
+	route, pathParams, err := operations.FindRoute(request)
 	if errors.Is(err, routers.ErrMethodNotAllowed) {
 		return nil, fiber.ErrMethodNotAllowed
 	}
 	if err != nil {
 		return nil, fiber.ErrNotFound
 	}
-	return route, nil
+	return &openapi3filter.RequestValidationInput{Request: request, Route: route, PathParams: pathParams}, nil
 }
 
 // getClientNetwork returns the client's IPv4 address, or its IPv6 /64, within which it can pick any address.

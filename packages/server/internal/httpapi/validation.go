@@ -12,10 +12,13 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
-	fibermiddleware "github.com/oapi-codegen/fiber-v3-middleware"
 
 	"covey.app/server/internal/apperror"
 )
+
+// MaxFullyReportedBodyBytes is the size beyond which validation stops at a body's first error.
+// Collecting one error per item of a long list would allocate gigabytes.
+const MaxFullyReportedBodyBytes = 16 << 10
 
 const (
 	minYear            = 1970
@@ -33,26 +36,13 @@ type fieldErrors map[string]string
 
 // newValidationMiddleware checks parameters and bodies against api/openapi.yaml.
 func newValidationMiddleware(operations routers.Router) fiber.Handler {
-	options := &fibermiddleware.Options{
-		Options: openapi3filter.Options{
-			MultiError:         true,
-			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
-			SchemaValidationOptions: []openapi3.SchemaValidationOption{
-				openapi3.WithStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime)),
-			},
-		},
-		MultiErrorHandler: func(failures openapi3.MultiError) error {
-			fields := fieldErrors{}
-			fields.addValidationError("", failures)
-			return fields.toError()
-		},
-	}
 	return func(c fiber.Ctx) error {
 		// A compressed body could expand past the size limits.
 		if c.Get(fiber.HeaderContentEncoding) != "" {
 			return fiber.ErrUnsupportedMediaType
 		}
-		if err := fibermiddleware.ValidateRequestFromContext(c, operations, options); err != nil {
+		body, err := validateRequest(c, operations)
+		if err != nil {
 			return err
 		}
 		fields := fieldErrors{}
@@ -60,14 +50,41 @@ func newValidationMiddleware(operations routers.Router) fiber.Handler {
 			fields.addUnstorableText(string(name), string(value))
 		}
 		// A binary body, such as an image, is validated as one string.
-		if body, _ := fibermiddleware.ValidatedBody(c); !isString(body) {
+		if !isString(body) {
 			fields.addUnstorableText("", body)
 		}
 		if len(fields) > 0 {
 			return fields.toError()
 		}
+		// The generated handlers bind this value instead of decoding the body again.
+		c.Locals(validatedBodyLocalsKey, body)
 		return c.Next()
 	}
+}
+
+// validateRequest returns the decoded body, or nil when the request has none.
+func validateRequest(c fiber.Ctx, operations routers.Router) (any, error) {
+	input, err := findOperation(c, operations)
+	if err != nil {
+		return nil, err
+	}
+	input.Options = &openapi3filter.Options{
+		MultiError:         len(c.Request().Body()) <= MaxFullyReportedBodyBytes,
+		KeepValidatedValue: true,
+		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+		SchemaValidationOptions: []openapi3.SchemaValidationOption{
+			openapi3.WithStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime)),
+		},
+	}
+	if err := openapi3filter.ValidateRequest(c.Context(), input); err != nil {
+		fields := fieldErrors{}
+		fields.addValidationError("", err)
+		return nil, fields.toError()
+	}
+	if body, hasBody := input.Request.Body.(interface{ ValidatedValue() any }); hasBody {
+		return body.ValidatedValue(), nil
+	}
+	return nil, nil
 }
 
 // validateDateTime refuses an instant that a reply could not encode: JSON times have four-digit years in UTC.

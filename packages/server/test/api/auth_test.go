@@ -140,8 +140,8 @@ func TestCorrectPasswordsDoNotLockAnAddress(t *testing.T) {
 	}
 }
 
-func redeemFrom(server *harness.Server, forwardedFor string) *harness.Response {
-	header := http.Header{"Content-Type": {"application/json"}, "X-Forwarded-For": {forwardedFor}}
+func redeemFrom(server *harness.Server, forwardedFor ...string) *harness.Response {
+	header := http.Header{"Content-Type": {"application/json"}, "X-Forwarded-For": forwardedFor}
 	return server.Anonymous().SendBytes(http.MethodPost, "/auth/magic/redeem", header, []byte(`{"token":"unknown"}`))
 }
 
@@ -163,6 +163,16 @@ func TestAuthRateLimitCountsTheAddressThatATrustedProxyAppended(t *testing.T) {
 
 	redeemFrom(server, "192.0.2.2").RequireStatus(http.StatusUnauthorized)
 	redeemFrom(server, "192.0.2.99, 192.0.2.1").RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestAuthRateLimitIgnoresWhatAClientPutsBeforeTheProxysEntry(t *testing.T) {
+	t.Parallel()
+	server := harness.Start(t, harness.Environment{"AUTH_RATE_LIMIT_PER_MINUTE": "1", "TRUSTED_PROXIES": "127.0.0.0/8"})
+	redeemFrom(server, "192.0.2.1").RequireStatus(http.StatusUnauthorized)
+
+	for _, headerLines := range [][]string{{"192.0.2.99", "192.0.2.1"}, {"unknown, 192.0.2.1"}, {"127.0.0.2, 192.0.2.1, 127.0.0.3"}} {
+		redeemFrom(server, headerLines...).RequireStatus(http.StatusTooManyRequests)
+	}
 }
 
 func TestAuthRateLimitCountsAnIPv6NetworkAsOneClient(t *testing.T) {
