@@ -12,6 +12,7 @@ import (
 
 	"covey.app/server/internal/app"
 	"covey.app/server/internal/config"
+	"covey.app/server/internal/database"
 )
 
 // gcPercent is the default of GOGC. Most of a node's heap is the road network and other lasting
@@ -31,6 +32,7 @@ func newServeCommand() *cli.Command {
 				debug.SetGCPercent(gcPercent)
 			}
 			logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+			database.SetRedisLogger(logger)
 			application, err := app.New(ctx, settings, clockwork.NewRealClock(), logger)
 			if err != nil {
 				return err

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -73,4 +74,14 @@ func OpenRedis(ctx context.Context, redisURL string) (*redis.Client, error) {
 		return nil, errors.Join(fmt.Errorf("connect to Redis at %s: %w", options.Addr, err), client.Close())
 	}
 	return client, nil
+}
+
+// SetRedisLogger replaces the plain-text log of every Redis client in this process. It logs at the
+// debug level, since a failed command also returns its error.
+func SetRedisLogger(logger *slog.Logger) { redis.SetLogger(redisLogger{logger}) }
+
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, values ...any) {
+	l.logger.DebugContext(ctx, fmt.Sprintf(format, values...))
 }

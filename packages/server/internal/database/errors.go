@@ -28,5 +28,5 @@ func IsTransient(err error) bool {
 	}
 	// context.DeadlineExceeded is also a net.Error.
 	_, isNetworkError := errors.AsType[net.Error](err)
-	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)
+	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }

@@ -93,7 +93,10 @@ func (tx *transaction) storeReport(row *report, reported *record) (*record, erro
 		return nil, earlier.Error
 	}
 	if isRetry := earlier.RowsAffected > 0; isRetry {
-		return findRecord(tx.db, row.IncidentID)
+		// The first attempt may have ended between its commit and its announcement.
+		stored, err := findRecord(tx.db, row.IncidentID)
+		tx.unpublished = append(tx.unpublished, stored)
+		return stored, err
 	}
 	if err := tx.checkCaptureTime(row); err != nil {
 		return nil, err

@@ -188,3 +188,14 @@ func TestConcurrentRetriesStoreOneReport(t *testing.T) {
 	require.Len(t, active, 1)
 	assert.Zero(t, active[0].Confirms)
 }
+
+func TestRetryAnnouncesAReportWhoseEventWasLost(t *testing.T) {
+	n := startNode(t)
+	driver, input := n.createDriver(), newCrash(eastbound(1), headingEast)
+	n.startUnsubscribedPeer().reportAs(driver, input)
+
+	n.reportAs(driver, input)
+	n.reportAs(driver, input)
+
+	assert.Equal(t, []incident.ChangeKind{incident.ChangeNew}, n.listChangeKinds())
+}

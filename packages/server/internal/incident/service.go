@@ -95,11 +95,11 @@ func (s *Service) Run(ctx context.Context, logger *slog.Logger) {
 	}
 }
 
-// transaction collects the records that it saves, so that they are published after the commit.
+// transaction collects the records to publish after the commit, such as those that it saves.
 type transaction struct {
-	db    *gorm.DB
-	now   time.Time
-	saved []*record
+	db          *gorm.DB
+	now         time.Time
+	unpublished []*record
 }
 
 func (s *Service) runTransaction(ctx context.Context, run func(*transaction) error) error {
@@ -112,8 +112,8 @@ func (s *Service) runTransaction(ctx context.Context, run func(*transaction) err
 		tx.db = db
 		return run(tx)
 	})
-	if err == nil && len(tx.saved) > 0 {
-		s.changes.Publish(ctx, createEntries(tx.saved, tx.now))
+	if err == nil && len(tx.unpublished) > 0 {
+		s.changes.Publish(ctx, createEntries(tx.unpublished, tx.now))
 	}
 	return err
 }
@@ -134,7 +134,7 @@ func (tx *transaction) selectForUpdate() *gorm.DB {
 
 func (tx *transaction) saveRecord(r *record) error {
 	r.Version++
-	tx.saved = append(tx.saved, r)
+	tx.unpublished = append(tx.unpublished, r)
 	if r.Version == 1 {
 		return tx.db.Create(r).Error
 	}

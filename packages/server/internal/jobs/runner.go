@@ -81,6 +81,7 @@ func (r *Runner) Start() error {
 		Concurrency:     workerCount,
 		Queues:          map[string]int{r.queue: 1},
 		ShutdownTimeout: shutdownTimeout,
+		Logger:          asynqLogger{r.logger},
 		LogLevel:        asynq.WarnLevel,
 	})
 	return errors.Join(r.server.Start(asynq.HandlerFunc(r.processTask)), r.scheduler.Start())
