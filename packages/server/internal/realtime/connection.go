@@ -3,6 +3,7 @@ package realtime
 import (
 	"context"
 	"errors"
+	"os"
 	"strconv"
 	"sync"
 	"time"
@@ -148,7 +149,14 @@ func (c *connection) writeMessages(messages [][]byte) {
 	for index := 0; index < len(messages) && err == nil; index++ {
 		err = c.socket.WriteMessage(websocket.TextMessage, messages[index])
 	}
-	if err != nil {
+	c.closeOnWriteError(err)
+}
+
+// closeOnWriteError does nothing for a nil err.
+func (c *connection) closeOnWriteError(err error) {
+	if os.IsTimeout(err) {
+		c.close(closeTooSlow)
+	} else if err != nil {
 		c.close(closeConnectionEnded)
 	}
 }
@@ -160,9 +168,7 @@ func (c *connection) sendPing() {
 		return
 	}
 	c.pingDueAt = now.Add(pingInterval)
-	if c.socket.WriteControl(websocket.PingMessage, nil, now.Add(writeTimeout)) != nil {
-		c.close(closeConnectionEnded)
-	}
+	c.closeOnWriteError(c.socket.WriteControl(websocket.PingMessage, nil, now.Add(writeTimeout)))
 }
 
 // checkToken closes the connection once its access token has expired.
