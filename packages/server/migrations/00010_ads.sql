@@ -74,6 +74,7 @@ CREATE TABLE ad_impressions (
 );
 CREATE INDEX ad_impressions_user_id ON ad_impressions (user_id, at);
 CREATE INDEX ad_impressions_ad_id ON ad_impressions (ad_id);
+CREATE INDEX ad_impressions_at ON ad_impressions (at);
 
 -- Reports read this table and ad_drivers, never ad_impressions.
 CREATE TABLE ad_daily_results (

@@ -63,7 +63,11 @@ func (s *Service) DuplicateAd(ctx context.Context, adID uuid.UUID) (api.Ad, erro
 }
 
 // DeleteAd deletes an ad with its deliveries, impressions and results.
+// That can take seconds, during which a reservation of the ad would wait for its row, so it is paused first.
 func (s *Service) DeleteAd(ctx context.Context, adID uuid.UUID) error {
+	if _, err := s.SetActive(ctx, adID, false); err != nil {
+		return err
+	}
 	_, err := s.finishWrite(Ad{ID: adID}, s.db.WithContext(ctx).Delete(&Ad{}, "id = ?", adID))
 	return err
 }

@@ -1,11 +1,8 @@
 package ad
 
 import (
-	"context"
 	"fmt"
 	"slices"
-
-	"github.com/lib/pq"
 
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
@@ -57,18 +54,6 @@ func (s *Service) DescribeSegments(segmentIDs []string) ([]api.AdTarget, error) 
 		return nil, err
 	}
 	return buildRoadTargets(network, segments), nil
-}
-
-// MeasureAudience counts the users with a saved route on the targetable ones of segmentIDs.
-func (s *Service) MeasureAudience(ctx context.Context, segmentIDs []string) (api.AdAudience, error) {
-	segments := findTargetableSegments(s.networks.Current(), segmentIDs)
-	var driverCount int
-	err := s.db.WithContext(ctx).Raw(`SELECT count(DISTINCT user_id) FROM routes WHERE segment_ids && ?`,
-		pq.StringArray(segments.listIDs())).Scan(&driverCount).Error
-	if err != nil {
-		return api.AdAudience{}, fmt.Errorf("count audience of %d segments: %w", len(segments), err)
-	}
-	return api.AdAudience{LengthMi: segments.getLengthMi(), DriverCount: suppressSmallCount(driverCount)}, nil
 }
 
 // findTargetableSegments returns each known segment once. Residential streets are left out,

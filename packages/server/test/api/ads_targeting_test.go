@@ -55,6 +55,21 @@ func TestAdAudienceCountsEachDriverOnceAndIsSuppressedUnderFive(t *testing.T) {
 	require.Equal(t, new(5), getDriverCount())
 }
 
+func TestAdAudienceOfALargeTargetCountsDriversOnAnyPartOfIt(t *testing.T) {
+	f := startAdFixture(t)
+	for range 4 {
+		f.CreateDriver().CreateRoute("Commute", harness.Chandler, harness.Downtown)
+	}
+	var segmentIDs []string
+	for _, segment := range harness.GetBundledNetwork(t).Segments() {
+		segmentIDs = append(segmentIDs, segment.ID)
+	}
+
+	actual := harness.Decode[api.AdAudience](f.operator.Post("/admin/ad-targets/audience", harness.Object{"segmentIds": segmentIDs}))
+
+	require.Equal(t, new(5), actual.DriverCount)
+}
+
 // importElliotRoad replaces the network with one street that is a few meters north of the old one.
 // highway is its OpenStreetMap class.
 func importElliotRoad(t *testing.T, f adFixture, highway string) {
