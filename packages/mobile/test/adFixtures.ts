@@ -20,6 +20,7 @@ export function buildAdConditions(
     isMuted: false,
     isAlertShown: false,
     secondsToNextAlert: Infinity,
+    secondsToNextHazard: Infinity,
     audioEnabled: true,
     sharingEnabled: true,
     ...overrides,

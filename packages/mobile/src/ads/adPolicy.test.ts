@@ -39,6 +39,7 @@ describe('canStartAudioAd', () => {
     ['with audio off', { audioEnabled: false }],
     ['without a fix, as in a tunnel', { speedMph: null }],
     ['off the route', { isOffRoute: true }],
+    ['30 s before a hazard', { secondsToNextHazard: 30 }],
   ])('is false %s', (_name, overrides) => {
     expect(canStartAudioAd(buildAdConditions(overrides), null)).toBe(false);
   });

@@ -3,12 +3,12 @@ import type { DriveConditions } from '../drive/conditions';
 import { MINUTE_MS, SECOND_MS } from '../helpers/time';
 import type { AdPlacement } from '../services/ads';
 
-export const AUDIO_START_DELAY_MS = 2 * MINUTE_MS;
+const AUDIO_START_DELAY_MS = 2 * MINUTE_MS;
 export const AUDIO_INTERVAL_MS = 10 * MINUTE_MS;
-/** No audio ad starts when an alert is due within this time. */
-export const ALERT_CLEARANCE_SECONDS = 30;
-export const STREET_STOP_SECONDS = 5;
-export const FREEWAY_STOP_SECONDS = 20;
+/** No audio ad starts when an alert is due, or a hazard is reached, within this time. */
+const ALERT_CLEARANCE_SECONDS = 30;
+const STREET_STOP_SECONDS = 5;
+const FREEWAY_STOP_SECONDS = 20;
 /** A banner counts as seen after this time on screen. */
 export const BANNER_VIEW_MS = SECOND_MS;
 
@@ -29,6 +29,7 @@ export function canStartAudioAd(
     conditions.audioEnabled &&
     !conditions.isMuted &&
     conditions.secondsToNextAlert > ALERT_CLEARANCE_SECONDS &&
+    conditions.secondsToNextHazard > ALERT_CLEARANCE_SECONDS &&
     conditions.speedMph !== null &&
     !conditions.isOffRoute
   );

@@ -3,6 +3,7 @@ import { SECOND_MS } from '../helpers/time';
 import { getSecondsToOffset } from './advice';
 import { hasAlerted, listAlertablePasses } from './alerts';
 import { getSegmentAt } from './driveRoute';
+import { findSpeedDrop } from './slowdowns';
 import type { DriveState } from './types';
 
 export interface DriveConditions {
@@ -24,6 +25,8 @@ export interface DriveConditions {
   isAlertShown: boolean;
   /** Until the next known incident comes into range; Infinity when none will. */
   secondsToNextAlert: number;
+  /** Until the car reaches an incident or a much slower queue; Infinity without one. */
+  secondsToNextHazard: number;
 }
 
 export function getDriveConditions(state: DriveState): DriveConditions {
@@ -34,6 +37,9 @@ export function getDriveConditions(state: DriveState): DriveConditions {
   const nextPass = passes.find(pass => !hasAlerted(state, pass));
   const nearestDistanceMi =
     (passes[0]?.offsetMi ?? Infinity) - progress.offsetMi;
+  const hazards = [passes[0], findSpeedDrop(state)].flatMap(
+    hazard => hazard ?? []
+  );
   return {
     tripId: state.tripId,
     routeId: active.route.id,
@@ -52,5 +58,8 @@ export function getDriveConditions(state: DriveState): DriveConditions {
     secondsToNextAlert: nextPass
       ? getSecondsToOffset(state, nextPass.offsetMi - settings.alertDistanceMi)
       : Infinity,
+    secondsToNextHazard: Math.min(
+      ...hazards.map(hazard => getSecondsToOffset(state, hazard.offsetMi))
+    ),
   };
 }

@@ -7,8 +7,8 @@ import {
 import { isOffsetKnown } from './signal';
 import type { DriveRoute, DriveState, SegmentSpeed, Transition } from './types';
 
-export const SLOWDOWN_WARNING_DISTANCE_MI = 1;
-export const MIN_SPEED_DROP_MPH = 25;
+const SLOWDOWN_WARNING_DISTANCE_MI = 1;
+const MIN_SPEED_DROP_MPH = 25;
 /** Slow stretches with less than this between them are one queue. */
 const MAX_QUEUE_GAP_MI = 0.5;
 
@@ -19,7 +19,7 @@ export interface TrafficQueue {
   segmentIds: string[];
 }
 
-export function isCongested(
+function isCongested(
   speed: SegmentSpeed | undefined
 ): speed is SegmentSpeed & { mph: number } {
   return (
@@ -50,7 +50,7 @@ export function listTrafficQueues(route: DriveRoute): TrafficQueue[] {
 }
 
 /** Returns the first congested segment in range that is much slower than the driver. */
-function findSpeedDrop({ active, motion, nowMs, progress }: DriveState) {
+export function findSpeedDrop({ active, motion, nowMs, progress }: DriveState) {
   if (motion.speedMph === null || !hasFreshSpeeds(active, nowMs)) return null;
   const maxMph = motion.speedMph - MIN_SPEED_DROP_MPH;
   const lastIndex = findSegmentIndex(
