@@ -51,7 +51,12 @@ export function ReportProvider({ children }: PropsWithChildren) {
     return outcome;
   }
 
-  const handleLateOutcome = useEffectEvent(showOutcome);
+  const handleLateOutcome = useEffectEvent((outcome: ReportOutcome) => {
+    showOutcome(outcome);
+    const { isSuccess, speech } = describeReportOutcome(outcome);
+    // A driver whose screen is locked misses the toast.
+    if (!isSuccess && drive.getState()) audioQueue.announce(speech);
+  });
   useEffect(
     () => queue.lateOutcomes.subscribe(outcome => handleLateOutcome(outcome)),
     [queue]

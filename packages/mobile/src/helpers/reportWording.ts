@@ -2,7 +2,7 @@
 import type { ReportOutcome } from '../services/ReportQueue';
 import { INCIDENT_LABELS } from './incidentLabels';
 
-export interface ReportFeedback {
+interface ReportFeedback {
   toast: string;
   speech: string;
   isSuccess: boolean;
@@ -17,7 +17,7 @@ export function describeReportOutcome(outcome: ReportOutcome): ReportFeedback {
   });
   const refuse = (toast: string) => ({
     toast,
-    speech: 'That report wasn’t sent.',
+    speech: `Your ${label.toLowerCase()} report wasn’t sent.`,
     isSuccess: false,
   });
   switch (outcome.status) {

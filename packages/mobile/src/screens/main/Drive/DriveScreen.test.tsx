@@ -109,6 +109,12 @@ describe('Drive', () => {
     ).toBeOnTheScreen();
   });
 
+  it('reads "Fewer than 3" on a mile without a count of drivers ahead', async () => {
+    const { driveFor } = await startDrive();
+    await driveFor(65);
+    expect(screen.getByText('Fewer than 3 drivers ahead')).toBeOnTheScreen();
+  });
+
   it('locks the note when the car moves although its reported speed is 0', async () => {
     const { driveFor } = await startDrive();
     await driveFor(3, { fix: { speedMps: 0 } });
@@ -123,6 +129,22 @@ describe('Drive', () => {
     await pressButton('End');
     await pressButton('End drive');
     expect(await screen.findByText('Under a minute')).toBeOnTheScreen();
+  });
+
+  it('says aloud that a queued report was dropped', async () => {
+    const { api, driveFor, platform } = await startDrive();
+    api.isReachable = false;
+    await pressButton('Report');
+    await pressButton('Crash');
+    await driveFor(1);
+
+    api.refuse('POST /reports', 422, 'report_too_old');
+    api.isReachable = true;
+    await driveFor(11);
+
+    expect(platform.speaker.spokenTexts.at(-1)).toBe(
+      'Your crash report wasn’t sent.'
+    );
   });
 
   it('refuses a report outside the coverage area', async () => {

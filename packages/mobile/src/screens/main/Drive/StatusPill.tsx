@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text } from '../../../components';
+import { isNearDestination } from '../../../drive/arrival';
 import { getSegmentAt } from '../../../drive/driveRoute';
 import { isConnectionLost } from '../../../drive/signal';
 import type { DriveState, Route } from '../../../drive/types';
@@ -30,7 +31,10 @@ const selectRoute = (state: DriveState) => state.active.route;
 
 function selectStatus(state: DriveState) {
   const { active, advice, gpsStatus, passPrompt, progress } = state;
-  const isTracking = progress.status === 'onRoute' && gpsStatus === 'ok';
+  const isTracking =
+    progress.status === 'onRoute' &&
+    gpsStatus === 'ok' &&
+    !isNearDestination(state);
   return {
     hasPrompt: advice !== null || passPrompt !== null,
     isBackgroundRefused: state.isBackgroundRefused,
@@ -99,8 +103,15 @@ function RouteStatusPill({ route }: { route: Route }) {
       />
     );
   }
-  return speeds?.isOfficialDataDelayed ? (
-    <Pill icon={Clock} color="warning" text="Official data delayed" />
+  if (speeds?.isOfficialDataDelayed) {
+    return <Pill icon={Clock} color="warning" text="Official data delayed" />;
+  }
+  return community && status.wholeMile !== null ? (
+    <Pill
+      icon={isNarrow ? undefined : Users}
+      color="textSecondary"
+      text={`${formatDrivers(undefined)} ahead`}
+    />
   ) : null;
 }
 
