@@ -6,6 +6,7 @@ import {
   formatInPhoenix,
   formatTimeOfDay,
   formatWeekdays,
+  PHOENIX_UTC_OFFSET,
   toEpochMs,
   type Instant,
 } from '../helpers/time';
@@ -57,9 +58,9 @@ export function getLastInstantMs(endsAt: string): number {
   return toEpochMs(endsAt) - 1;
 }
 
-/** Converts `yyyy-MM-dd` to its midnight in Phoenix, which has no daylight saving time. */
+/** Converts `yyyy-MM-dd` to its midnight in Phoenix. */
 export function getPhoenixMidnightMs(date: string): number {
-  return toEpochMs(`${date}T00:00:00-07:00`);
+  return toEpochMs(`${date}T00:00:00${PHOENIX_UTC_OFFSET}`);
 }
 
 /** The server withholds counts under 5. */

@@ -7,12 +7,12 @@ import {
   DAY_MS,
   formatInPhoenix,
   formatTimeOfDay,
-  PHOENIX_TIME_ZONE,
+  PHOENIX_UTC_OFFSET,
 } from './time';
 
 /** iOS keeps 64 pending notifications. The app refills them whenever it opens. */
 export const MAX_SCHEDULED_NOTIFICATIONS = 60;
-export const SCHEDULE_HORIZON_DAYS = 56;
+const SCHEDULE_HORIZON_DAYS = 56;
 
 type Reminder = Schemas['DepartureReminder'];
 
@@ -23,7 +23,7 @@ export function listOccurrenceTimes(
   dayCount: number
 ): number[] {
   const time = `${formatInPhoenix(fromMs, 'yyyy-MM-dd')}T${reminder.time}`;
-  const firstMs = fromZonedTime(time, PHOENIX_TIME_ZONE).getTime();
+  const firstMs = fromZonedTime(time, PHOENIX_UTC_OFFSET).getTime();
   const firstWeekday = Number(formatInPhoenix(fromMs, 'i'));
   // Phoenix has no daylight saving time, so every day has 24 hours.
   return Array.from({ length: dayCount }, (_, dayIndex) => dayIndex)

@@ -1,7 +1,11 @@
 // Formats instants in Phoenix time, whatever the phone's time zone.
 import { formatInTimeZone } from 'date-fns-tz';
 
-export const PHOENIX_TIME_ZONE = 'America/Phoenix';
+/**
+ * Phoenix has no daylight saving time. Unlike a zone name, an offset does not
+ * depend on Hermes's Intl, whose time zone support varies by phone.
+ */
+export const PHOENIX_UTC_OFFSET = '-07:00';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -29,7 +33,7 @@ export function toEpochMs(instant: Instant): number {
 
 /** Formats `instant` with a date-fns `pattern`. */
 export function formatInPhoenix(instant: Instant, pattern: string): string {
-  return formatInTimeZone(toEpochMs(instant), PHOENIX_TIME_ZONE, pattern);
+  return formatInTimeZone(toEpochMs(instant), PHOENIX_UTC_OFFSET, pattern);
 }
 
 /** "7:12 AM" */
