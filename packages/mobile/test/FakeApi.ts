@@ -14,7 +14,7 @@ export const TEST_TOKENS = {
   refreshToken: 'refresh-1',
 };
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and the path, such as `POST /routes`. */
   endpoint: string;
   body: unknown;

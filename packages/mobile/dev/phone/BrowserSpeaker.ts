@@ -5,7 +5,7 @@ import { FakeSpeaker } from '../fakes/FakeSpeaker';
 
 const MS_PER_CHARACTER = 60;
 
-export interface TranscriptEntry {
+interface TranscriptEntry {
   text: string;
   spokenAtMs: number;
 }

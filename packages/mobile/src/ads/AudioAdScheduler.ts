@@ -18,7 +18,7 @@ import {
 import { buildAdSpeech } from './adText';
 
 /** The time between requests while no ad fits. */
-export const AUDIO_REQUEST_INTERVAL_MS = MINUTE_MS;
+const AUDIO_REQUEST_INTERVAL_MS = MINUTE_MS;
 /** The server's interval starts when the impression arrives, a little later than ours. */
 const SERVER_INTERVAL_MARGIN_MS = 5 * SECOND_MS;
 

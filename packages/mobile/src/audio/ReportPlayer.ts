@@ -5,7 +5,7 @@ import { Emitter } from '../platform/Emitter';
 import type { AudioQueue } from './AudioQueue';
 import type { ReportSentence } from './roadConditions';
 
-export interface ReportPlayerState {
+interface ReportPlayerState {
   /** The current sentence; the number of sentences once all have been played. */
   index: number;
   isPlaying: boolean;

@@ -14,7 +14,7 @@ import {
 } from './phrases';
 import { describeLocation, describeRoad } from './roadNames';
 
-export type SpokenEffect = Exclude<DriveEffect, { type: 'probe' | 'end' }>;
+type SpokenEffect = Exclude<DriveEffect, { type: 'probe' | 'end' }>;
 
 const NOTICES: Record<
   Notice,

@@ -16,7 +16,7 @@ const IRREGULAR_ORDINALS: Record<string, string> = {
 };
 
 /** Spells an integer from 0 to 999: 143 is "one hundred forty-three". */
-export function spellCardinal(value: number): string {
+function spellCardinal(value: number): string {
   if (value < 20) {
     return `${UNITS[value]}`;
   }

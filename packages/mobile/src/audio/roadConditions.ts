@@ -12,7 +12,7 @@ import { describeDistance, describeSpeed, joinWords } from './phrases';
 import { describeLocation, describeRoad, expandRoadName } from './roadNames';
 
 /** More than this is no longer remembered by a listener. */
-export const MAX_REPORT_TOPIC_COUNT = 5;
+const MAX_REPORT_TOPIC_COUNT = 5;
 /** A shorter queue is a traffic signal. */
 const MIN_QUEUE_LENGTH_MI = 0.4;
 /** An incident this far past the head of a queue is still its cause. */

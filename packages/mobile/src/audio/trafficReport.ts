@@ -9,7 +9,7 @@ import { describeRoadConditions, type ReportSentence } from './roadConditions';
 /** A smaller difference between two durations is called "about the same". */
 const MIN_NOTABLE_DIFFERENCE_MIN = 2;
 /** Older data is reported with a warning. */
-export const STALE_REPORT_AGE_MS = 5 * MINUTE_MS;
+const STALE_REPORT_AGE_MS = 5 * MINUTE_MS;
 
 export interface TrafficReportInput {
   driveRoute: DriveRoute;

@@ -13,7 +13,7 @@ import { createRequiredContext } from './createRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
 
-export type ShowToast = (message: string, kind?: ToastKind) => void;
+type ShowToast = (message: string, kind?: ToastKind) => void;
 
 const [ToastContext, useToast] =
   createRequiredContext<ShowToast>('ToastProvider');

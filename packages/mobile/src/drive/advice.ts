@@ -17,12 +17,12 @@ import type {
   Transition,
 } from './types';
 
-export const MIN_SAVING_MIN = 3;
-export const MIN_ADVICE_LEAD_SECONDS = 45;
+const MIN_SAVING_MIN = 3;
+const MIN_ADVICE_LEAD_SECONDS = 45;
 /** The time from an offer to its first word. */
 const CHIME_ALLOWANCE_SECONDS = 2;
 /** Earlier advice would be forgotten, or out of date at the divergence point. */
-export const MAX_ADVICE_LEAD_SECONDS = 240;
+const MAX_ADVICE_LEAD_SECONDS = 240;
 
 /** Assumes the faster of the traffic's speed and the driver's own. */
 export function getSecondsToOffset(

@@ -5,9 +5,9 @@ import { listPassesAfter } from './driveRoute';
 import { isOffsetKnown } from './signal';
 import type { DriveState, IncidentPass, Transition } from './types';
 
-export const PASS_PROMPT_DURATION_MS = 8 * SECOND_MS;
+const PASS_PROMPT_DURATION_MS = 8 * SECOND_MS;
 /** "Still there" is offered only this close to the expiry, which it extends. */
-export const CONFIRMATION_WINDOW_MS = 30 * MINUTE_MS;
+const CONFIRMATION_WINDOW_MS = 30 * MINUTE_MS;
 /** After a gap in fixes, an incident farther behind was not just seen. */
 const MAX_PROMPT_DISTANCE_MI = 0.2;
 /** An incident this near to where the driver tapped Report is their own. */

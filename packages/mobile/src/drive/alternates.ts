@@ -13,7 +13,7 @@ import type {
 /** How far along an alternate the road that names it is searched for. */
 const ROAD_NAME_SEARCH_MI = 2;
 
-export function listDivergencePoints(
+function listDivergencePoints(
   active: RoutePath,
   alternates: readonly RoutePath[]
 ): DivergencePoint[] {

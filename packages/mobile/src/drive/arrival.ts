@@ -8,10 +8,10 @@ import type { DriveState, Transition } from './types';
 const DESTINATION_RADIUS_MI = 0.15;
 /** Keeps the start of a round trip from counting as its destination. */
 const MAX_REMAINING_AT_DESTINATION_MI = 0.5;
-export const DESTINATION_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
-export const OFF_ROUTE_IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
+const DESTINATION_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+const OFF_ROUTE_IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
 /** Longer than a freeway closure, yet it ends a forgotten drive. */
-export const ON_ROUTE_IDLE_TIMEOUT_MS = 2 * HOUR_MS;
+const ON_ROUTE_IDLE_TIMEOUT_MS = 2 * HOUR_MS;
 
 export function isNearDestination({ active, motion, progress }: DriveState) {
   const { line } = active;

@@ -12,8 +12,8 @@ import type {
 } from './types';
 
 /** Added to an estimate for each crash or stalled vehicle. */
-export const INCIDENT_DELAY_MIN = 3;
-export const MAX_SPEED_AGE_MS = 15 * MINUTE_MS;
+const INCIDENT_DELAY_MIN = 3;
+const MAX_SPEED_AGE_MS = 15 * MINUTE_MS;
 const MIN_ESTIMATE_MPH = 1;
 
 export function createRoutePath(

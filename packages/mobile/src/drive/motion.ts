@@ -10,7 +10,7 @@ import type { LocationFix } from '../platform';
 import { MAX_ACCURACY_M } from '../recording/trace';
 import type { Motion } from './types';
 
-export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 /** Fixes arrive once a second; after this long one counts as missing. */
 export const FIX_TIMEOUT_MS = 2.5 * SECOND_MS;
 export const MAX_PLAUSIBLE_MPH = 120;

@@ -5,12 +5,12 @@ import { sliceSegments } from './driveRoute';
 import { MAX_PLAUSIBLE_MPH } from './motion';
 import type { DriveState, Probe, ProbeWindow, Transition } from './types';
 
-export const PROBE_INTERVAL_MS = 30 * SECOND_MS;
-export const MIN_PROBE_SPEED_MPH = 3;
+const PROBE_INTERVAL_MS = 30 * SECOND_MS;
+const MIN_PROBE_SPEED_MPH = 3;
 /** After a longer gap in fixes, what was driven in it is unknown. */
 const MAX_FIX_GAP_MS = 60 * SECOND_MS;
 /** A longer standstill is a parked car, not traffic. */
-export const MAX_PROBE_WINDOW_MS = 10 * 60 * SECOND_MS;
+const MAX_PROBE_WINDOW_MS = 10 * 60 * SECOND_MS;
 /** The limit of `ProbeMessage.segmentIds`. */
 const MAX_PROBE_SEGMENT_COUNT = 60;
 

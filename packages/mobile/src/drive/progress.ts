@@ -16,7 +16,7 @@ const SEARCH_MARGIN_MI = 0.05;
 const TRACKING_TOLERANCE_DEG = 100;
 /** Narrow enough to exclude a road that crosses the route. */
 const JOINING_TOLERANCE_DEG = 45;
-export const OFF_ROUTE_MISS_COUNT = 3;
+const OFF_ROUTE_MISS_COUNT = 3;
 /** Before this, a driver on an alternate can be on the way to the route's start. */
 const MIN_DISTANCE_BEFORE_SWITCH_MI = 0.5;
 

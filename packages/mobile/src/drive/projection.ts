@@ -11,13 +11,13 @@ import { findEdgeIndex, type MeasuredLine } from '../helpers/polyline';
 const OFFSET_COST_WEIGHT = 0.3;
 const MIN_MILES_PER_LAT_DEGREE = 68.7;
 
-export interface Projection {
+interface Projection {
   offsetMi: number;
   /** From the position to the line. */
   distanceMi: number;
 }
 
-export interface ProjectionOptions {
+interface ProjectionOptions {
   fromMi?: number;
   toMi?: number;
   maxDistanceMi?: number;

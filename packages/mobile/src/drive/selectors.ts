@@ -85,7 +85,7 @@ export function findRejoinPoint({ active, motion, progress }: DriveState) {
   return projection ?? { offsetMi: fromMi, distanceMi: 0 };
 }
 
-export interface CarPosition {
+interface CarPosition {
   point: Point;
   headingDeg: number;
   /** On a freeway or off the route, where the map must show more. */

@@ -6,14 +6,14 @@ import { sliceSegments } from './driveRoute';
 import { expireMotion, FIX_TIMEOUT_MS } from './motion';
 import type { DriveState, GpsStatus, Outage, Transition } from './types';
 
-export const MAX_EXTRAPOLATION_MS = 60 * SECOND_MS;
-export const GPS_LOST_AFTER_MS = 15 * SECOND_MS;
+const MAX_EXTRAPOLATION_MS = 60 * SECOND_MS;
+const GPS_LOST_AFTER_MS = 15 * SECOND_MS;
 /** A first fix takes longer, above all in a garage. */
-export const GPS_ACQUISITION_TIMEOUT_MS = 45 * SECOND_MS;
+const GPS_ACQUISITION_TIMEOUT_MS = 45 * SECOND_MS;
 /** Longer than a reconnect between two cell towers. */
-export const CONNECTION_LOST_AFTER_MS = 30 * SECOND_MS;
+const CONNECTION_LOST_AFTER_MS = 30 * SECOND_MS;
 /** Keeps a signal that comes and goes from being announced each time. */
-export const OUTAGE_NOTICE_INTERVAL_MS = 10 * MINUTE_MS;
+const OUTAGE_NOTICE_INTERVAL_MS = 10 * MINUTE_MS;
 /** Fixes stop up to this far before a tunnel's portal. */
 const TUNNEL_APPROACH_MI = 0.1;
 

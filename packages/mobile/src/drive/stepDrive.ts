@@ -38,7 +38,7 @@ const RULES: readonly ((state: DriveState) => Transition)[] = [
   endWhenIdle,
 ];
 
-export interface DriveStart {
+interface DriveStart {
   tripId: string;
   departureEstimates: DriveState['departureEstimates'];
   path: RoutePath;

@@ -7,7 +7,7 @@ import { listTrafficRuns } from './driveRoute';
 import type { DriveState, Route, RouteEstimate } from './types';
 
 /** From this share of its route, a trip is compared with the usual time. */
-export const MIN_COMPLETE_SHARE = 0.9;
+const MIN_COMPLETE_SHARE = 0.9;
 
 export interface TripSummary {
   tripId: string;

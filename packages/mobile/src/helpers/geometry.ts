@@ -15,7 +15,7 @@ const MILES_PER_DEGREE = EARTH_RADIUS_MI * RADIANS_PER_DEGREE;
  * Returns the east and north displacement in an equirectangular projection,
  * which is within 0.01% of the great-circle distance across a metro area.
  */
-export function getDisplacementMi(from: Point, to: Point) {
+function getDisplacementMi(from: Point, to: Point) {
   const meanLat = ((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE;
   return {
     eastMi: (to.lng - from.lng) * MILES_PER_DEGREE * Math.cos(meanLat),

@@ -1,7 +1,7 @@
 // The rule for the name of a route or of a group of alternates.
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 export const nameSchema = z
   .string()

@@ -14,9 +14,9 @@ import {
 import { getPartOfDay, MINUTE_MS } from './time';
 
 /** A reminder this close to now says which trip is next. */
-export const REMINDER_WINDOW_MS = 90 * MINUTE_MS;
+const REMINDER_WINDOW_MS = 90 * MINUTE_MS;
 /** A smaller saving is within the error of the estimates. */
-export const MIN_ADVERTISED_SAVING_MIN = 2;
+const MIN_ADVERTISED_SAVING_MIN = 2;
 
 type Route = Schemas['Route'];
 

@@ -3,7 +3,7 @@ import type { Schemas } from '../services/schemas';
 import { getDistanceMi, type Point } from './geometry';
 
 /** Ends this close together belong to the same trip. */
-export const SAME_END_RADIUS_MI = 0.5;
+const SAME_END_RADIUS_MI = 0.5;
 
 type Route = Schemas['Route'];
 

@@ -6,14 +6,11 @@ import type { Tone } from '../theme';
 export const TIE_MARGIN_MIN = 1;
 /** Below this share of live speeds an estimate is mostly free-flow time. */
 export const MIN_RELIABLE_LIVE_SHARE = 0.6;
-export const MODERATE_DELAY_MIN = 5;
-export const SEVERE_DELAY_MIN = 15;
+const MODERATE_DELAY_MIN = 5;
+const SEVERE_DELAY_MIN = 15;
 
 type Route = Schemas['Route'];
-export type RankedRoute = Pick<
-  Route,
-  'estimateMin' | 'incidentCount' | 'isClosed'
->;
+type RankedRoute = Pick<Route, 'estimateMin' | 'incidentCount' | 'isClosed'>;
 
 export function sortByEstimate<Item extends RankedRoute>(
   routes: readonly Item[]

@@ -5,7 +5,7 @@ import type { MapLine } from './map';
 /** How far a casing extends on each side of its line. */
 const CASING_WIDTH = 1.5;
 
-export interface MapStroke {
+interface MapStroke {
   key: string;
   line: MapLine;
   color: string;

@@ -5,14 +5,14 @@ import type { LocationFix } from '../platform';
 import type { Schemas } from '../services/schemas';
 
 export const MAX_ACCURACY_M = 50;
-export const MAX_PLAUSIBLE_MPH = 130;
+const MAX_PLAUSIBLE_MPH = 130;
 /** Shorter moves are noise, as are moves within twice the fix's accuracy. */
-export const MIN_STEP_M = 15;
+const MIN_STEP_M = 15;
 /** The radius within which a phone that reports no speed is drifting. */
-export const PARKED_DRIFT_M = 50;
-export const PARKED_SPEED_MPS = 0.5;
+const PARKED_DRIFT_M = 50;
+const PARKED_SPEED_MPS = 0.5;
 export const MIN_RECORDING_MI = 0.3;
-export const MIN_FIX_COUNT = 10;
+const MIN_FIX_COUNT = 10;
 export const MAX_FIX_COUNT = 14_400;
 
 export interface Trace {

@@ -10,9 +10,9 @@ import { Emitter } from '../platform/Emitter';
 import { ApiError, createNetworkError } from './apiError';
 import type { Schemas } from './schemas';
 
-export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
-export type RequestOptions = Pick<
+type RequestOptions = Pick<
   AxiosRequestConfig,
   'params' | 'signal' | 'headers' | 'timeout' | 'responseType'
 >;

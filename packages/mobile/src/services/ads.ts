@@ -10,7 +10,7 @@ import type { Schemas } from './schemas';
 
 /** Time left for an impression to reach the server before its delivery expires. */
 const EXPIRY_MARGIN_MS = 20 * SECOND_MS;
-export const COUNT_RETRY_DELAY_MS = 10 * SECOND_MS;
+const COUNT_RETRY_DELAY_MS = 10 * SECOND_MS;
 const MAX_COUNT_ATTEMPTS = 6;
 
 export const AD_BANNER_QUERY_KEY = ['adBanner'];

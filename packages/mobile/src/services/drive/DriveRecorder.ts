@@ -9,7 +9,7 @@ import type { DriveOutbox } from './driveOutbox';
 const STORAGE_KEY = 'drive';
 const SNAPSHOT_INTERVAL_MS = 10 * SECOND_MS;
 /** The server closes a trip that is not renewed. */
-export const TRIP_RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
+const TRIP_RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
 
 export class DriveRecorder {
   private saved: DriveState | null = null;

@@ -16,7 +16,7 @@ import {
 import type { UserSession } from '../SessionManager';
 
 /** The fastest alternates are watched; each costs subscriptions and requests. */
-export const MAX_WATCHED_ALTERNATE_COUNT = 5;
+const MAX_WATCHED_ALTERNATE_COUNT = 5;
 
 export type Dispatch = (input: DriveInput) => void;
 

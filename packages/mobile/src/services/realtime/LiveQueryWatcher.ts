@@ -32,7 +32,7 @@ export interface LiveQuery<Data> {
   cacheOptions?: { gcTime: number; meta: QueryMeta };
 }
 
-export interface LiveQueryDependencies {
+interface LiveQueryDependencies {
   realtime: RealtimeClient;
   queryClient: QueryClient;
   clock: Clock;

@@ -6,7 +6,7 @@ import type { Socket } from '../../platform/socket';
 import type { Schemas } from '../schemas';
 
 export const INITIAL_BACKOFF_MS = SECOND_MS;
-export const MAX_BACKOFF_MS = 30 * SECOND_MS;
+const MAX_BACKOFF_MS = 30 * SECOND_MS;
 /** Spreads the reconnections of clients that lost the same node. */
 export const BACKOFF_JITTER_SHARE = 0.25;
 /** The server sends a heartbeat every 20 s; longer silence triggers a ping. */
