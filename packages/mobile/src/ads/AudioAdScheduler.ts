@@ -28,7 +28,7 @@ interface SchedulerServices extends AdServices {
   getConditions: () => AdConditions | null;
 }
 
-interface HeldDelivery {
+interface PendingDelivery {
   delivery: Delivery;
   tripId: string;
   routeId: string;
@@ -38,7 +38,7 @@ export class AudioAdScheduler {
   private previousStartMs: number | null = null;
   private nextRequestMs = 0;
   /** A delivery waits here for a moment at which it may play. */
-  private held: HeldDelivery | null = null;
+  private pending: PendingDelivery | null = null;
 
   constructor(private readonly services: SchedulerServices) {}
 
@@ -50,8 +50,8 @@ export class AudioAdScheduler {
     if (!conditions || !canStartAudioAd(conditions, this.previousStartMs))
       return;
 
-    if (this.held && isUsable(this.held, conditions)) {
-      this.playAd(this.held.delivery);
+    if (this.pending && isUsable(this.pending, conditions)) {
+      this.playAd(this.pending.delivery);
     } else if (conditions.nowMs >= this.nextRequestMs) {
       void this.requestAd(conditions);
     }
@@ -66,7 +66,7 @@ export class AudioAdScheduler {
       getDrivePlacement(conditions)
     );
     if (!delivery) return;
-    this.held = { delivery, tripId, routeId };
+    this.pending = { delivery, tripId, routeId };
     this.update();
   }
 
@@ -77,7 +77,7 @@ export class AudioAdScheduler {
       priority: 'ad',
       getText: () => buildAdSpeech(ad.audioText),
       onStart: () => {
-        this.held = null;
+        this.pending = null;
         this.previousStartMs = services.clock.now();
         this.nextRequestMs =
           this.previousStartMs + AUDIO_INTERVAL_MS + SERVER_INTERVAL_MARGIN_MS;
@@ -85,7 +85,7 @@ export class AudioAdScheduler {
       },
       onEnd: outcome => {
         // An ad that was cut off before its first word is not tried again.
-        this.held = null;
+        this.pending = null;
         if (outcome === 'dropped') return;
         void impression.then(() =>
           recordOutcome(services, deliveryId, outcome)
@@ -96,7 +96,7 @@ export class AudioAdScheduler {
 }
 
 function isUsable(
-  { delivery, tripId, routeId }: HeldDelivery,
+  { delivery, tripId, routeId }: PendingDelivery,
   conditions: AdConditions
 ): boolean {
   return (

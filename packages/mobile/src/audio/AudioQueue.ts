@@ -23,7 +23,7 @@ export class AudioQueue {
   /** Every unfinished item, the playing one included, in arrival order. */
   private entries: Entry[] = [];
   private current: { entry: Entry; playback: Playback } | null = null;
-  private isDraining = false;
+  private isPlayingQueue = false;
   private isMuted = false;
   private sessionHolderCount = 0;
   private stopObservingCalls: Unsubscribe | null = null;
@@ -49,12 +49,13 @@ export class AudioQueue {
     const entry = { item, hasStarted: false };
     this.entries.push(entry);
     this.stopObservingCalls ??= this.services.audioPlayer.onInterruptionChange(
-      isInterrupted => (isInterrupted ? this.yieldOutput() : void this.drain())
+      isInterrupted =>
+        isInterrupted ? this.yieldOutput() : void this.playQueue()
     );
     if (this.current && outranks(item, this.current.entry.item)) {
       this.yieldOutput();
     }
-    void this.drain();
+    void this.playQueue();
     return () => this.removeEntry(entry);
   }
 
@@ -130,9 +131,9 @@ export class AudioQueue {
   }
 
   /** Plays until the queue is empty, ducking once for consecutive items. */
-  private async drain(): Promise<void> {
-    if (this.isDraining) return;
-    this.isDraining = true;
+  private async playQueue(): Promise<void> {
+    if (this.isPlayingQueue) return;
+    this.isPlayingQueue = true;
     const { audioPlayer, clock } = this.services;
     while (this.selectNextEntry()) {
       const ducking = await settleWithTimeout(
@@ -143,14 +144,14 @@ export class AudioQueue {
         this.yieldOutput();
         // After a timeout the request can still succeed.
         void settleWithTimeout(clock, audioPlayer.stopDucking());
-        clock.setTimeout(() => void this.drain(), DUCKING_RETRY_DELAY_MS);
+        clock.setTimeout(() => void this.playQueue(), DUCKING_RETRY_DELAY_MS);
         break;
       }
       let entry;
       while ((entry = this.selectNextEntry())) await this.playEntry(entry);
       await settleWithTimeout(clock, audioPlayer.stopDucking());
     }
-    this.isDraining = false;
+    this.isPlayingQueue = false;
   }
 
   private async playEntry(entry: Entry): Promise<void> {

@@ -32,25 +32,25 @@ type Topic = { offsetMi: number } & (
 
 const INCIDENT_WORDING: Record<
   Incident['type'],
-  { noun: string; lead: string; canCauseQueue: boolean }
+  { noun: string; prefix: string; canCauseQueue: boolean }
 > = {
-  crash: { noun: 'a crash', lead: "there's", canCauseQueue: true },
+  crash: { noun: 'a crash', prefix: "there's", canCauseQueue: true },
   stalledVehicle: {
     noun: 'a stalled vehicle',
-    lead: 'watch for',
+    prefix: 'watch for',
     canCauseQueue: true,
   },
-  debris: { noun: 'debris', lead: 'look out for', canCauseQueue: true },
-  roadwork: { noun: 'roadwork', lead: 'expect', canCauseQueue: true },
-  police: { noun: 'police', lead: 'drivers have seen', canCauseQueue: false },
+  debris: { noun: 'debris', prefix: 'look out for', canCauseQueue: true },
+  roadwork: { noun: 'roadwork', prefix: 'expect', canCauseQueue: true },
+  police: { noun: 'police', prefix: 'drivers have seen', canCauseQueue: false },
   heavySlowdown: {
     noun: 'a heavy slowdown',
-    lead: "there's",
+    prefix: "there's",
     canCauseQueue: true,
   },
   weatherHazard: {
     noun: 'a weather hazard',
-    lead: 'take care for',
+    prefix: 'take care for',
     canCauseQueue: true,
   },
 };
@@ -150,11 +150,11 @@ function describeTopic(route: DriveRoute, { pass, queue }: Topic): string {
       crossStreet
     );
   }
-  const { noun, lead } = INCIDENT_WORDING[incident.type];
+  const { noun, prefix } = INCIDENT_WORDING[incident.type];
   const subject = joinWords(noun, describeLocation(road));
   return queue
     ? `${subject} has drivers down to ${describeQueueSpeed(route, queue)}`
-    : `${lead} ${subject}`;
+    : `${prefix} ${subject}`;
 }
 
 function describeQueueSpeed(

@@ -52,7 +52,7 @@ export function trackProgress(
   const isMoving = (state.motion.speedMph ?? 0) >= 1;
   const stepMi = previousFix && isMoving ? getDistanceMi(previousFix, fix) : 0;
   const distanceMi = progress.distanceMi + stepMi;
-  return relocate(updateProgress(state, { missCount, distanceMi }), fix);
+  return rematchPosition(updateProgress(state, { missCount, distanceMi }), fix);
 }
 
 function updateProgress(
@@ -108,7 +108,7 @@ function setMatchedOffset(state: DriveState, offsetMi: number): DriveState {
 }
 
 /** Searches the whole active route, then the alternates; otherwise it is a departure. */
-function relocate(state: DriveState, fix: LocationFix): Transition {
+function rematchPosition(state: DriveState, fix: LocationFix): Transition {
   const { status, distanceMi } = state.progress;
   const offsetMi = matchAnywhere(state, state.active, fix);
   if (offsetMi !== null) {

@@ -10,28 +10,28 @@ interface ReportFeedback {
 
 export function describeReportOutcome(outcome: ReportOutcome): ReportFeedback {
   const label = INCIDENT_LABELS[outcome.type];
-  const confirm = (text: string) => ({
+  const buildSuccess = (text: string) => ({
     toast: text,
     speech: text,
     isSuccess: true,
   });
-  const refuse = (toast: string) => ({
+  const buildFailure = (toast: string) => ({
     toast,
     speech: `Your ${label.toLowerCase()} report wasn’t sent.`,
     isSuccess: false,
   });
   switch (outcome.status) {
     case 'created':
-      return confirm(`${label} reported. Thanks.`);
+      return buildSuccess(`${label} reported. Thanks.`);
     case 'merged':
-      return confirm(`${label} confirmed. Thanks.`);
+      return buildSuccess(`${label} confirmed. Thanks.`);
     case 'queued':
-      return confirm('Report saved. It goes out when you’re back online.');
+      return buildSuccess('Report saved. It goes out when you’re back online.');
     case 'expired':
-      return refuse(
+      return buildFailure(
         `Your ${label.toLowerCase()} report was over 10 minutes old, so it wasn’t sent.`
       );
     case 'refused':
-      return refuse(outcome.reason);
+      return buildFailure(outcome.reason);
   }
 }

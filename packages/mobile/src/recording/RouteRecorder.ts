@@ -56,7 +56,7 @@ export class RouteRecorder {
     let isOpen = true;
     void loadRecording(this.store).then(saved => {
       if (!saved || !isOpen || this.recording) return;
-      this.update({
+      this.setRecording({
         ...saved,
         isRunning: saved.isRunning && !this.isIdle(saved),
       });
@@ -70,7 +70,7 @@ export class RouteRecorder {
   start(target: RecordingTarget): void {
     this.discard();
     const nowMs = this.platform.clock.now();
-    this.update({
+    this.setRecording({
       isRunning: true,
       startedAtMs: nowMs,
       resumedAtMs: nowMs,
@@ -80,13 +80,14 @@ export class RouteRecorder {
   }
 
   stop(): void {
-    if (this.recording) this.update({ ...this.recording, isRunning: false });
+    if (this.recording)
+      this.setRecording({ ...this.recording, isRunning: false });
   }
 
   resume(): void {
     if (!this.recording || this.recording.trace.fixes.length >= MAX_FIX_COUNT)
       return;
-    this.update({
+    this.setRecording({
       ...this.recording,
       isRunning: true,
       resumedAtMs: this.platform.clock.now(),
@@ -96,10 +97,10 @@ export class RouteRecorder {
   discard(): void {
     if (!this.recording) return;
     void removeRecording(this.store, this.recording);
-    this.update(null);
+    this.setRecording(null);
   }
 
-  private update(recording: Recording | null): void {
+  private setRecording(recording: Recording | null): void {
     this.recording = recording;
     if (recording) void saveHeader(this.store, recording);
     this.setWatching(recording?.isRunning ?? false);

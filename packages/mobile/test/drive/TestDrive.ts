@@ -87,6 +87,10 @@ export class TestDrive {
     );
   }
 
+  listNotices() {
+    return this.listEffects('notice').map(effect => effect.notice);
+  }
+
   listAlertedIds(): string[] {
     return this.listEffects('alert').map(effect => effect.incidentId);
   }

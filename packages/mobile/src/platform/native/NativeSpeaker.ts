@@ -18,9 +18,9 @@ export class NativeSpeaker implements Speaker {
   private utterance: Utterance | null = null;
 
   constructor() {
-    Speech.onFinish(({ id }) => void this.settle(id, 'finished'));
-    Speech.onStopped(({ id }) => void this.settle(id, 'stopped'));
-    Speech.onError(({ id }) => void this.settle(id, 'failed'));
+    Speech.onFinish(({ id }) => void this.settleUtterance(id, 'finished'));
+    Speech.onStopped(({ id }) => void this.settleUtterance(id, 'stopped'));
+    Speech.onError(({ id }) => void this.settleUtterance(id, 'failed'));
   }
 
   speak(text: string): Promise<UtteranceResult> {
@@ -44,7 +44,10 @@ export class NativeSpeaker implements Speaker {
     utterance?.resolve('stopped');
   }
 
-  private async settle(id: string, result: UtteranceResult | 'failed') {
+  private async settleUtterance(
+    id: string,
+    result: UtteranceResult | 'failed'
+  ) {
     const { utterance } = this;
     if (!utterance || id !== (await utterance.id.catch(() => null))) {
       return;

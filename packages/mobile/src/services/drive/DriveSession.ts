@@ -77,10 +77,10 @@ export class DriveSession {
         if (isConnected) void this.outbox.flush();
       }
     );
-    let isAudibleDriveCut = false;
+    let shouldAnnounceSignOut = false;
     const stopExpirations =
       this.services.session.api.sessionExpirations.subscribe(() => {
-        isAudibleDriveCut = this.state?.isMuted === false;
+        shouldAnnounceSignOut = this.state?.isMuted === false;
       });
     return () => {
       this.isOpen = false;
@@ -88,7 +88,7 @@ export class DriveSession {
       stopRetries();
       stopReconnects();
       this.stop();
-      if (isAudibleDriveCut) this.audioQueue.announce(SIGNED_OUT_SPEECH);
+      if (shouldAnnounceSignOut) this.audioQueue.announce(SIGNED_OUT_SPEECH);
     };
   }
 
@@ -98,12 +98,12 @@ export class DriveSession {
     const path = await loadRoutePath(session, route);
     await this.restoration;
     if (!this.isOpen) return;
-    this.finish();
+    this.finishTrip();
     // Cached estimates are of unknown age while the server is unreachable.
     const group = session.api.isReachable
       ? [route, ...listCachedAlternates(session, route)]
       : [];
-    this.run(
+    this.runDrive(
       createDriveState({
         tripId: createUuid(),
         path,
@@ -124,7 +124,7 @@ export class DriveSession {
   }
 
   end(): void {
-    const summary = this.finish();
+    const summary = this.finishTrip();
     if (summary) this.endings.emit(summary);
   }
 
@@ -150,7 +150,7 @@ export class DriveSession {
     if (!this.isOpen || this.state) return;
     const resumed = resumeDrive(restored, this.services.platform.clock.now());
     if (!resumed) return this.recorder.recordEnd(summarizeTrip(restored));
-    this.run(resumed);
+    this.runDrive(resumed);
     this.resumptions.emit();
   }
 
@@ -171,7 +171,7 @@ export class DriveSession {
     );
   }
 
-  private run(state: DriveState): void {
+  private runDrive(state: DriveState): void {
     this.audioQueue.clear();
     this.setState(state);
     this.subscriptions = [
@@ -192,7 +192,7 @@ export class DriveSession {
     this.recorder.recordState(state);
   }
 
-  private finish(): TripSummary | undefined {
+  private finishTrip(): TripSummary | undefined {
     if (!this.state) return undefined;
     this.lastSummary = summarizeTrip(this.state);
     this.recorder.recordEnd(this.lastSummary);

@@ -36,7 +36,7 @@ export class ReconnectingSocket {
   private backoffMs = INITIAL_BACKOFF_MS;
   /** Changes with every teardown, which invalidates an attempt in progress. */
   private attemptId = 0;
-  private isTokenSuspect = false;
+  private shouldRevalidateToken = false;
 
   constructor(
     private readonly platform: SocketPlatform,
@@ -103,8 +103,8 @@ export class ReconnectingSocket {
   /** Resolves with undefined when no usable token is available now. */
   private async loadAccessToken(): Promise<string | undefined> {
     try {
-      if (this.isTokenSuspect) await this.credentials.revalidate();
-      this.isTokenSuspect = false;
+      if (this.shouldRevalidateToken) await this.credentials.revalidate();
+      this.shouldRevalidateToken = false;
       return await this.credentials.getAccessToken();
     } catch {
       return undefined;
@@ -127,7 +127,8 @@ export class ReconnectingSocket {
 
   private handleClose(code: number | undefined): void {
     // WebSocket hides the HTTP status of a failed handshake, which can be 401.
-    this.isTokenSuspect = code === UNAUTHORIZED_CLOSE_CODE || !this.isOpen;
+    this.shouldRevalidateToken =
+      code === UNAUTHORIZED_CLOSE_CODE || !this.isOpen;
     this.scheduleReconnection();
   }
 
