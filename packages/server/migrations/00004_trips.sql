@@ -13,8 +13,8 @@ CREATE TABLE trips (
     is_complete    boolean NOT NULL
 );
 CREATE UNIQUE INDEX trips_open_user_id ON trips (user_id) WHERE ended_at IS NULL;
-CREATE INDEX trips_user_id_started_at ON trips (user_id, started_at);
-CREATE INDEX trips_route_id_started_at ON trips (route_id, started_at);
+CREATE INDEX trips_user_id_started_at ON trips (user_id, started_at) WHERE user_id IS NOT NULL;
+CREATE INDEX trips_route_id_started_at ON trips (route_id, started_at) WHERE route_id IS NOT NULL;
 
 -- +goose Down
 DROP TABLE trips;

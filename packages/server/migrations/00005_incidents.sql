@@ -30,6 +30,7 @@ CREATE TABLE incidents (
 );
 CREATE INDEX incidents_active_type ON incidents (type) WHERE status = 'active';
 CREATE INDEX incidents_public ON incidents (updated_at) WHERE source = 'public';
+CREATE INDEX incidents_ended ON incidents (updated_at) WHERE status <> 'active';
 CREATE INDEX incidents_created_at ON incidents (created_at);
 CREATE INDEX incidents_reporter_id ON incidents (reporter_id);
 CREATE INDEX incidents_disputed ON incidents (created_at)

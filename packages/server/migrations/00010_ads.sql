@@ -31,6 +31,7 @@ CREATE TABLE ads (
     created_at      timestamptz NOT NULL
 );
 CREATE INDEX ads_image_id ON ads (image_id);
+CREATE INDEX ads_created_at ON ads (created_at DESC, id);
 
 -- Each node caches the ads and compares this version on every request.
 CREATE TABLE ad_catalog (version bigint NOT NULL);
@@ -63,7 +64,8 @@ CREATE INDEX ad_deliveries_expires_at ON ad_deliveries (expires_at);
 
 CREATE TABLE ad_impressions (
     id         uuid PRIMARY KEY,
-    ad_id      uuid NOT NULL REFERENCES ads (id) ON DELETE CASCADE,
+    -- No foreign key: a deleted ad can have a million rows, which expire by themselves.
+    ad_id      uuid NOT NULL,
     user_id    uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,
     kind       text NOT NULL,
     day        date NOT NULL,
@@ -73,7 +75,6 @@ CREATE TABLE ad_impressions (
     is_tapped  boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ad_impressions_user_id ON ad_impressions (user_id, at);
-CREATE INDEX ad_impressions_ad_id ON ad_impressions (ad_id);
 CREATE INDEX ad_impressions_at ON ad_impressions (at);
 
 -- Reports read this table and ad_drivers, never ad_impressions.

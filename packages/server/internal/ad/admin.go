@@ -62,8 +62,8 @@ func (s *Service) DuplicateAd(ctx context.Context, adID uuid.UUID) (api.Ad, erro
 	return s.finishWrite(row, db.Create(&row))
 }
 
-// DeleteAd deletes an ad with its deliveries, impressions and results.
-// That can take seconds, during which a reservation of the ad would wait for its row, so it is paused first.
+// DeleteAd deletes an ad with its deliveries and results. Reservations of the ad would wait for that
+// to finish, so it is paused first.
 func (s *Service) DeleteAd(ctx context.Context, adID uuid.UUID) error {
 	if _, err := s.SetActive(ctx, adID, false); err != nil {
 		return err

@@ -13,7 +13,7 @@ import (
 
 // searchSQL holds when every one of @words is in the ad's text. strpos has no wildcards to escape.
 const searchSQL = `NOT EXISTS (SELECT FROM unnest(CAST(@words AS text[])) AS word WHERE strpos(
-	translate(lower(concat_ws(' ', title, offer_text, array_to_string(target_labels, ' '))), '‘’', ''''''), word) = 0)`
+	replace(replace(lower(concat_ws(' ', title, offer_text, array_to_string(target_labels, ' '))), '‘', ''''), '’', ''''), word) = 0)`
 
 const listSQL = `
 SELECT page.*, results.* FROM (

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"covey.app/server/internal/roadgraph"
+	"covey.app/server/internal/roadsearch"
 	"covey.app/server/internal/route"
 	"covey.app/server/internal/traffic"
 	"covey.app/server/internal/trip"
@@ -22,18 +23,24 @@ type ProgressSource interface {
 
 // Service manages, serves and counts ads.
 type Service struct {
-	db       *gorm.DB
-	clock    clockwork.Clock
-	networks *roadgraph.Store
-	routes   *route.Service
-	trips    *trip.Service
-	progress ProgressSource
+	db         *gorm.DB
+	clock      clockwork.Clock
+	networks   *roadgraph.Store
+	roadSearch *roadsearch.Service
+	routes     *route.Service
+	trips      *trip.Service
+	progress   ProgressSource
 
 	catalogs catalogCache
 	rotation *rotation
 }
 
 // NewService returns a service that loads its ads on first use.
-func NewService(db *gorm.DB, clock clockwork.Clock, networks *roadgraph.Store, routes *route.Service, trips *trip.Service, progress ProgressSource) *Service {
-	return &Service{db: db, clock: clock, networks: networks, routes: routes, trips: trips, progress: progress, rotation: newRotation()}
+func NewService(db *gorm.DB, clock clockwork.Clock, networks *roadgraph.Store, roadSearch *roadsearch.Service,
+	routes *route.Service, trips *trip.Service, progress ProgressSource,
+) *Service {
+	return &Service{
+		db: db, clock: clock, networks: networks, roadSearch: roadSearch,
+		routes: routes, trips: trips, progress: progress, rotation: newRotation(),
+	}
 }

@@ -8,7 +8,6 @@ import (
 
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/roadgraph"
-	"covey.app/server/internal/roadsearch"
 )
 
 const (
@@ -23,14 +22,16 @@ var directionPattern = regexp.MustCompile(`\s+(north|south|east|west|[nsew])(bou
 // SearchRoads returns the main roads whose name matches search, longest
 // first. A final compass word, as in "loop 101 northbound", selects the direction.
 func (s *Service) SearchRoads(search string) []api.AdRoad {
-	network := s.networks.Current()
+	index := s.roadSearch.GetIndex()
+	network := index.Network()
 	name, directionPrefix := strings.ToLower(strings.TrimSpace(search)), ""
 	if match := directionPattern.FindStringSubmatch(name); match != nil {
 		name, directionPrefix = strings.TrimSuffix(name, match[0]), match[1]
 	}
 
+	matches := slices.DeleteFunc(index.FindSegments(name), func(segment *roadgraph.Segment) bool { return !isMainRoad(segment) })
 	roads := []api.AdRoad{}
-	for _, segments := range groupSegments(findSegmentsByName(network, name), getContinuousRoadKey) {
+	for _, segments := range groupSegments(matches, getContinuousRoadKey) {
 		for _, line := range joinIntoLines(network, segments) {
 			road := line[len(line)/2].Road
 			if line.getLengthMi() < minRoadResultMi || !strings.HasPrefix(string(road.Direction), directionPrefix) {
@@ -53,28 +54,6 @@ func getContinuousRoadKey(road roadgraph.Road) string {
 		return formatRoadLabel(road)
 	}
 	return road.Name
-}
-
-func findSegmentsByName(network *roadgraph.Network, name string) []*roadgraph.Segment {
-	matchesName := roadsearch.NewNameMatcher(name)
-	var result []*roadgraph.Segment
-	isMatchByName := map[string]bool{}
-	segments := network.Segments()
-	for index := range segments {
-		segment := &segments[index]
-		if !isMainRoad(segment) {
-			continue
-		}
-		isMatch, isKnown := isMatchByName[segment.Road.Name]
-		if !isKnown {
-			isMatch = matchesName(segment.Road.Name)
-			isMatchByName[segment.Road.Name] = isMatch
-		}
-		if isMatch {
-			result = append(result, segment)
-		}
-	}
-	return result
 }
 
 // listCrossStreets names points along line, always including its start and its end.

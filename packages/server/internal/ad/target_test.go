@@ -9,13 +9,17 @@ import (
 	"covey.app/server/internal/geo"
 	"covey.app/server/internal/roadgraph"
 	"covey.app/server/internal/roadgraph/roadgraphtest"
+	"covey.app/server/internal/roadsearch"
 )
 
 var at = roadgraphtest.At
 
-func newGridService(t *testing.T) *Service {
-	return &Service{networks: roadgraph.NewStore(roadgraphtest.NewGrid(t))}
+func newTestService(network *roadgraph.Network) *Service {
+	networks := roadgraph.NewStore(network)
+	return &Service{networks: networks, roadSearch: roadsearch.NewService(networks)}
 }
+
+func newGridService(t *testing.T) *Service { return newTestService(roadgraphtest.NewGrid(t)) }
 
 func listTargetLabels(targets []api.AdTarget) []string {
 	var row Ad
@@ -113,7 +117,7 @@ func TestSectionFollowsAFreewayPastAStraighterDeadEnd(t *testing.T) {
 	builder, freeway := roadgraphtest.NewSourceBuilder(), map[string]string{"highway": "motorway", "ref": "I 10"}
 	builder.AddWay(freeway, at(0, 0), at(1, 0), at(1.4, 0))
 	builder.AddWay(freeway, at(1, 0), at(2, 0.5), at(3, 1))
-	service := &Service{networks: roadgraph.NewStore(builder.Build(t))}
+	service := newTestService(builder.Build(t))
 
 	_, err := service.FindTargetsBetween(at(0, 0), at(3, 1))
 
@@ -125,7 +129,7 @@ func TestTapsBesideAFreewayDoNotSelectItsFrontageRoad(t *testing.T) {
 	builder := roadgraphtest.NewSourceBuilder()
 	builder.AddWay(map[string]string{"highway": "motorway", "ref": "AZ 51"}, at(0, 0), at(0, 3))
 	builder.AddWay(map[string]string{"highway": "secondary", "name": "Price Road"}, at(0.05, 0), at(0.05, 3))
-	service := &Service{networks: roadgraph.NewStore(builder.Build(t))}
+	service := newTestService(builder.Build(t))
 
 	targets, err := service.FindTargetsBetween(at(0.04, 0.2), at(0.04, 2.8))
 

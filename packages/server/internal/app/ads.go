@@ -11,7 +11,7 @@ type adServices struct {
 }
 
 func (a *App) createAdServices() error {
-	a.Ads = ad.NewService(a.DB, a.Clock, a.Roads, a.Routes, a.Trips, a.Traffic)
+	a.Ads = ad.NewService(a.DB, a.Clock, a.Roads, a.RoadSearch, a.Routes, a.Trips, a.Traffic)
 	return nil
 }
 

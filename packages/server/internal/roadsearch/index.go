@@ -3,6 +3,7 @@ package roadsearch
 
 import (
 	"context"
+	"slices"
 	"sync"
 	"sync/atomic"
 
@@ -24,29 +25,53 @@ type street struct {
 type Index struct {
 	network *roadgraph.Network
 	streets []*street
+	// disconnectedStreets are the roads that no suggested path can use. Search leaves them out.
+	disconnectedStreets []*street
 }
 
 // NewIndex indexes the names of network.
 func NewIndex(network *roadgraph.Network) *Index {
-	index := &Index{network: network}
+	return &Index{network: network, streets: listStreets(network, true), disconnectedStreets: listStreets(network, false)}
+}
+
+// listStreets groups by name the segments whose IsConnected equals isConnected.
+func listStreets(network *roadgraph.Network, isConnected bool) []*street {
+	var streets []*street
 	streetsByName := map[string]*street{}
 	for position := range network.Segments() {
 		segment := network.Segment(roadgraph.SegmentIndex(position))
 		road := segment.Road
-		if road.Name == "" || !segment.IsConnected {
+		if road.Name == "" || segment.IsConnected != isConnected {
 			continue
 		}
 		named := streetsByName[road.Name]
 		if named == nil {
 			named = &street{name: road.Name, words: splitName(road.Name), classPenalty: classPenalties[road.Class]}
 			streetsByName[road.Name] = named
-			index.streets = append(index.streets, named)
+			streets = append(streets, named)
 		}
 		named.segments = append(named.segments, segment.Index)
 		named.classPenalty = min(named.classPenalty, classPenalties[road.Class])
 		named.isFreeway = named.isFreeway || road.Class == api.RoadClassFreeway
 	}
-	return index
+	return streets
+}
+
+// Network returns the network that the index's segments belong to.
+func (x *Index) Network() *roadgraph.Network { return x.network }
+
+// FindSegments returns the segments of every street whose name matches query, by the rules of Search.
+func (x *Index) FindSegments(query string) []*roadgraph.Segment {
+	words := splitWords(query)
+	var segments []*roadgraph.Segment
+	for _, street := range slices.Concat(x.streets, x.disconnectedStreets) {
+		if _, isMatch := matchStreet(words, street); isMatch {
+			for _, index := range street.segments {
+				segments = append(segments, x.network.Segment(index))
+			}
+		}
+	}
+	return segments
 }
 
 // Service searches the current network of a store.
@@ -63,9 +88,12 @@ func NewService(store *roadgraph.Store) *Service {
 	return service
 }
 
+// GetIndex returns the index of the current network.
+func (s *Service) GetIndex() *Index { return (*s.getIndex.Load())() }
+
 // Search calls Index.Search on the current network.
 func (s *Service) Search(query string, near *geo.Point) []api.SearchResult {
-	return (*s.getIndex.Load())().Search(query, near)
+	return s.GetIndex().Search(query, near)
 }
 
 func (s *Service) setNetwork(network *roadgraph.Network) {

@@ -34,15 +34,6 @@ type nameWord struct {
 	isOptional bool
 }
 
-// NewNameMatcher returns a function that reports whether query matches a road's name, by the rules of Search.
-func NewNameMatcher(query string) func(name string) bool {
-	words := splitWords(query)
-	return func(name string) bool {
-		_, isMatch := matchStreet(words, &street{words: splitName(name), isFreeway: routeNamePattern.MatchString(name)})
-		return isMatch
-	}
-}
-
 func splitName(name string) []nameWord {
 	words := splitWords(name)
 	nameWords := make([]nameWord, len(words))

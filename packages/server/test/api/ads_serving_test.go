@@ -168,6 +168,17 @@ func TestAudioAdIntervalSpansMidnight(t *testing.T) {
 	require.NotNil(t, requestAd(f.driver, audioQuery))
 }
 
+func TestAudioAdIntervalOutlastsTheDeletionOfTheAd(t *testing.T) {
+	f := startAdFixture(t)
+	heard := f.createAd(nil)
+	consumeAd(t, f.driver, audioQuery)
+	f.createAd(nil)
+
+	f.operator.Delete(getAdPath(heard)).RequireStatus(http.StatusNoContent)
+
+	require.Nil(t, requestAd(f.driver, audioQuery))
+}
+
 func TestAudioAdNeedsAScriptAndAudioOn(t *testing.T) {
 	f := startAdFixture(t)
 	f.createAd(harness.Object{"audioText": ""})
