@@ -2,15 +2,11 @@
 // above the keyboard, and a footer for the primary action.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing, useTheme } from '../theme';
+import { createStyles, spacing } from '../theme';
+import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { IsOnPageContext } from './surface';
 
@@ -19,8 +15,7 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Set to false when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
-  onRefresh?: () => void;
-  isRefreshing?: boolean;
+  onRefresh?: () => Promise<unknown>;
 }
 
 export function Screen({
@@ -28,11 +23,9 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
-  isRefreshing = false,
   ...headerProps
 }: ScreenProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = Math.max(isInTab ? 0 : insets.bottom, spacing.lg);
@@ -52,13 +45,7 @@ export function Screen({
               !footer && { paddingBottom },
             ]}
             refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={isRefreshing}
-                  onRefresh={onRefresh}
-                  tintColor={colors.textSecondary}
-                />
-              )
+              onRefresh && <PullToRefresh onRefresh={onRefresh} />
             }
           >
             {children}

@@ -1,5 +1,4 @@
 // Ads Admin: every ad, by status and by search.
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -14,15 +13,13 @@ import {
   Button,
   Chip,
   EmptyState,
-  ErrorState,
+  QueryList,
   Screen,
-  SkeletonCards,
   TextField,
 } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
 import { formatNumber } from '../../../helpers/format';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   getAdListQuery,
@@ -46,12 +43,7 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
   const listActions = useAdActions();
   const statusCounts = query.data?.pages[0]?.statusCounts;
 
-  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
-
-  function renderEmptyList() {
-    if (query.isError)
-      return <ErrorState error={query.error} onRetry={refresh} />;
-    if (query.isPending) return <SkeletonCards />;
+  function renderEmptyState() {
     if (search)
       return (
         <EmptyState
@@ -115,30 +107,18 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
           ))}
         </ScrollView>
       </View>
-      <FlashList
-        data={query.data?.pages.flatMap(page => page.items)}
-        keyExtractor={ad => ad.id}
-        renderItem={({ item: ad }) => (
-          <View style={styles.item}>
-            <AdListCard
-              ad={ad}
-              onOpen={() => navigation.navigate('AdEditor', { adId: ad.id })}
-              onOpenMenu={() => setMenu({ ad, isOpen: true })}
-            />
-          </View>
+      <QueryList
+        query={query}
+        items={query.data?.pages.flatMap(page => page.items)}
+        getKey={ad => ad.id}
+        renderItem={ad => (
+          <AdListCard
+            ad={ad}
+            onOpen={() => navigation.navigate('AdEditor', { adId: ad.id })}
+            onOpenMenu={() => setMenu({ ad, isOpen: true })}
+          />
         )}
-        ListEmptyComponent={renderEmptyList()}
-        // A new ad is inserted at the top and must be seen.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() =>
-          query.hasNextPage &&
-          void query.fetchNextPage({ cancelRefetch: false })
-        }
-        onRefresh={refresh}
-        refreshing={isRefreshing}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        emptyState={renderEmptyState()}
       />
       {menu && (
         <ActionMenu
@@ -170,6 +150,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  item: { paddingBottom: spacing.md },
 });

@@ -6,7 +6,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Screen, SegmentedControl } from '../../../components';
+import {
+  EmptyState,
+  QueryList,
+  Screen,
+  SegmentedControl,
+} from '../../../components';
 import { useApi } from '../../../context/AuthContext';
 import { MINUTE_MS } from '../../../helpers/time';
 import {
@@ -15,7 +20,6 @@ import {
   getSuspendedUsersQuery,
 } from '../../../services/moderation';
 import { spacing } from '../../../theme';
-import { CardList } from './CardList';
 import { CaseCard } from './CaseCard';
 import { LogEntryCard } from './LogEntryCard';
 import { ReporterCard } from './ReporterCard';
@@ -32,10 +36,11 @@ function QueueList() {
     refetchInterval: MINUTE_MS,
   });
   return (
-    <CardList
+    <QueryList
       query={query}
+      items={query.data}
       getKey={item => item.incident.id}
-      renderCard={item => <CaseCard key={item.incident.id} item={item} />}
+      renderItem={item => <CaseCard key={item.incident.id} item={item} />}
       emptyState={
         <EmptyState
           icon={ShieldCheck}
@@ -49,11 +54,13 @@ function QueueList() {
 }
 
 function SuspendedList() {
+  const query = useInfiniteQuery(getSuspendedUsersQuery(useApi()));
   return (
-    <CardList
-      query={useInfiniteQuery(getSuspendedUsersQuery(useApi()))}
+    <QueryList
+      query={query}
+      items={query.data}
       getKey={user => user.id}
-      renderCard={user => <ReporterCard key={user.id} reporter={user} />}
+      renderItem={user => <ReporterCard key={user.id} reporter={user} />}
       emptyState={
         <EmptyState
           icon={UserCheck}
@@ -66,11 +73,13 @@ function SuspendedList() {
 }
 
 function LogList() {
+  const query = useInfiniteQuery(getModerationLogQuery(useApi()));
   return (
-    <CardList
-      query={useInfiniteQuery(getModerationLogQuery(useApi()))}
+    <QueryList
+      query={query}
+      items={query.data}
       getKey={entry => String(entry.id)}
-      renderCard={entry => <LogEntryCard entry={entry} />}
+      renderItem={entry => <LogEntryCard entry={entry} />}
       emptyState={
         <EmptyState
           icon={History}

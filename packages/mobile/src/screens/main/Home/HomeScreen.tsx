@@ -1,10 +1,10 @@
 // The user's routes with their live times, under the best one for right now.
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   IconButton,
+  List,
   LocationDeniedNotice,
   OfflineBanner,
   QueryState,
@@ -17,10 +17,9 @@ import { useSession } from '../../../context/AuthContext';
 import { formatInPhoenix, getPartOfDay } from '../../../helpers/time';
 import { useNow } from '../../../hooks/useNow';
 import { useLiveRoutes } from '../../../hooks/useLiveRoutes';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../../navigation/stack';
 import type { Schemas } from '../../../services/schemas';
-import { spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { ActiveDriveCard, RecordingCard } from './ActivityCards';
 import { BestRouteCard } from './BestRouteCard';
 import { NoRoutes } from './NoRoutes';
@@ -31,25 +30,13 @@ const ROUTES_BEFORE_AD = 2;
 export function HomeScreen() {
   const navigation = useStackNavigation();
   const { queryClient } = useSession();
-  const { colors } = useTheme();
   const nowMs = useNow();
   const query = useLiveRoutes();
   const routes = query.data ?? [];
   useOfflinePrefetch(query.data, query.dataUpdatedAt);
 
-  const { isRefreshing, refresh } = usePullToRefresh(() =>
-    queryClient.refetchQueries({ type: 'active' })
-  );
-
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      tintColor={colors.textSecondary}
-    />
-  );
   const header = (
-    <View style={styles.stack}>
+    <View style={[styles.stack, styles.header]}>
       <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
       <SuspendedNotice />
       <ActiveDriveCard />
@@ -59,15 +46,9 @@ export function HomeScreen() {
     </View>
   );
 
-  function renderRoute({
-    item: route,
-    index,
-  }: {
-    item: Schemas['Route'];
-    index: number;
-  }) {
+  function renderRoute(route: Schemas['Route'], index: number) {
     return (
-      <View style={[styles.stack, styles.item]}>
+      <View style={styles.stack}>
         <RouteCard
           route={route}
           onPress={() =>
@@ -96,32 +77,21 @@ export function HomeScreen() {
       }
       isScrollable={false}
     >
-      {routes.length > 0 ? (
-        <FlashList
-          data={routes}
-          keyExtractor={route => route.id}
-          renderItem={renderRoute}
-          ListHeaderComponent={header}
-          refreshControl={refreshControl}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-        />
-      ) : (
-        <ScrollView
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.list, styles.placeholder]}
-        >
-          {header}
+      <List
+        items={routes}
+        getKey={route => route.id}
+        renderItem={renderRoute}
+        header={header}
+        placeholder={
           <QueryState query={query}>{() => <NoRoutes />}</QueryState>
-        </ScrollView>
-      )}
+        }
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.lg, paddingTop: spacing.xs },
-  placeholder: { flexGrow: 1, gap: spacing.sm },
-  stack: { gap: 10 },
-  item: { paddingTop: 10 },
+  stack: { gap: spacing.md },
+  header: { paddingBottom: spacing.md },
 });

@@ -16,7 +16,6 @@ import {
   useRouteChanges,
   useRouteCommunityDetails,
 } from '../../../hooks/useLiveData';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import type { Schemas } from '../../../services/schemas';
 import { spacing } from '../../../theme';
@@ -41,14 +40,8 @@ function TodayContent({ route }: TodayContentProps) {
   const { sharingEnabled } = useUser();
   useRouteChanges([route], () => void community.refetch());
 
-  const { isRefreshing, refresh } = usePullToRefresh(community.refetch);
-
   return (
-    <Screen
-      title={`Today on ${route.name}`}
-      onRefresh={refresh}
-      isRefreshing={isRefreshing}
-    >
+    <Screen title={`Today on ${route.name}`} onRefresh={community.refetch}>
       <OfflineBanner updatedAtMs={community.dataUpdatedAt} />
       <QueryState query={community}>
         {({ daily, sections, reports }) => (

@@ -1,12 +1,12 @@
 // The map's incidents as a list, most urgent first.
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Divider,
   EmptyState,
   IncidentRow,
+  List,
   SectionLabel,
   SkeletonCards,
 } from '../../../components';
@@ -24,21 +24,23 @@ interface IncidentListProps {
 
 export function IncidentList({ incidents, onSelect }: IncidentListProps) {
   return (
-    <FlashList
-      data={incidents}
-      keyExtractor={incident => incident.id}
-      renderItem={({ item }) => (
-        <IncidentRow incident={item} onPress={() => onSelect(item)} />
+    <List
+      items={incidents}
+      getKey={incident => incident.id}
+      renderItem={incident => (
+        <IncidentRow incident={incident} onPress={() => onSelect(incident)} />
       )}
-      contentContainerStyle={styles.content}
-      ItemSeparatorComponent={Divider}
-      ListHeaderComponentStyle={styles.header}
-      ListHeaderComponent={
+      Separator={Divider}
+      // Clears the floating buttons.
+      bottomInset={touchTarget.report + spacing.lg}
+      header={
         incidents?.length ? (
-          <SectionLabel>{`${formatCount(incidents.length, 'incident')} on the map`}</SectionLabel>
-        ) : null
+          <View style={styles.header}>
+            <SectionLabel>{`${formatCount(incidents.length, 'incident')} on the map`}</SectionLabel>
+          </View>
+        ) : undefined
       }
-      ListEmptyComponent={
+      placeholder={
         incidents ? (
           <EmptyState
             icon={CircleCheck}
@@ -56,9 +58,4 @@ export function IncidentList({ incidents, onSelect }: IncidentListProps) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
-  content: {
-    paddingHorizontal: spacing.lg,
-    // Clears the floating buttons.
-    paddingBottom: touchTarget.report + spacing.xxl,
-  },
 });
