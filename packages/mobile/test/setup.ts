@@ -1,5 +1,6 @@
 // Runs before every Jest test file.
 import { timeoutManager } from '@tanstack/react-query';
+import { ScrollView } from 'react-native';
 
 // The query cache's expiry timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider({
@@ -9,6 +10,10 @@ timeoutManager.setTimeoutProvider({
     unrefTimer(setInterval(callback, delayMs)),
   clearInterval: timer => clearInterval(timer),
 });
+
+// The preset's ScrollView has no native tag, so `findNodeHandle` returns null
+// for it and every bottom sheet warns.
+Object.assign(ScrollView.prototype, { _nativeTag: 1 });
 
 function unrefTimer(timer: unknown) {
   return (timer as NodeJS.Timeout).unref();
