@@ -40,6 +40,26 @@ test('a banner on Home is counted, explains itself and can be hidden', async ({
   expect((await user.send('GET', '/ads/next?kind=banner')).status()).toBe(204);
 });
 
+test('“Visit website” opens the ad’s link', async ({
+  context,
+  page,
+  phone,
+  backend,
+  user,
+  operator,
+}) => {
+  const linkUrl = 'https://coffee.test/cold-brew';
+  await context.route(linkUrl, route => route.fulfill({ body: 'Menu' }));
+  await createAd(backend, operator, await user.createRoute(), { linkUrl });
+  await phone.openApp(user);
+  await getBanner(page).click();
+
+  const website = context.waitForEvent('page');
+  await getButton(page, 'Visit website').click();
+
+  await expect(await website).toHaveURL(linkUrl);
+});
+
 test('a banner that is scrolled out of sight is not counted', async ({
   page,
   phone,
@@ -100,6 +120,26 @@ test('a banner shows in a stopped car and hides when it pulls away', async ({
   await phone.fastForward(SECOND_MS);
 
   await expect(page.getByTestId('drive-ad-banner')).toBeHidden();
+});
+
+test('no banner shows under the Report sheet', async ({
+  page,
+  phone,
+  car,
+  backend,
+  user,
+  operator,
+}) => {
+  const route = await user.createRoute({ points: INBOUND_POINTS });
+  await createAd(backend, operator, route);
+  await startDrive({ page, phone, car, user }, route);
+  await phone.fastForward(6 * SECOND_MS);
+  await expect(page.getByTestId('drive-ad-banner')).toBeVisible();
+
+  await getButton(page, 'Report').click();
+
+  await expect(page.getByText('What do you see?')).toBeVisible();
+  await expect(page.getByTestId('drive-ad-banner')).not.toBeAttached();
 });
 
 test('a reply that arrives after the car pulled away shows no banner', async ({

@@ -1,6 +1,7 @@
 // Home, Route Detail, Alternates, Compare and reminders.
 import type { Schemas } from '../src/services/schemas';
 import { expect, test } from './support';
+import { confirmDialog } from './support/accountSteps';
 import {
   chooseRouteOption,
   createAlternate,
@@ -142,6 +143,51 @@ test('a saved route can join a group and leave it again', async ({
 
   await expect(getButton(page, 'Add a saved route')).toBeVisible();
   expect((await listRoutes(user))[1]).not.toHaveProperty('groupId');
+});
+
+test('a renamed group keeps its routes and its name after a restart', async ({
+  page,
+  phone,
+  user,
+}) => {
+  const commute = await user.createRoute();
+  await createAlternate(user, [commute], 'Price Freeway');
+  await phone.openApp(user);
+  await getRouteCard(page, 'Commute').click();
+  await getButton(page, 'Alternates').click();
+
+  await getButton(page, 'Rename trip').click();
+  await page.getByLabel('Trip name').fill('To the office');
+  await getButton(page, 'Save name').click();
+
+  const heading = page.getByRole('heading', { name: 'To the office' });
+  await expect(heading).toBeVisible();
+  await phone.openApp(user);
+  await getButton(page, 'Compare routes').click();
+  await expect(heading).toBeVisible();
+  await expect(getRouteCard(page, 'Price Freeway')).toBeVisible();
+});
+
+test('a deleted reminder is no longer listed or scheduled', async ({
+  page,
+  phone,
+  user,
+}) => {
+  await user.createRoute();
+  await phone.openApp(user);
+  await chooseRouteOption(page, 'Commute', 'Departure reminders');
+  await getButton(page, 'Add reminder for Commute').click();
+  await getButton(page, 'Save reminder').click();
+  const countScheduledReminders = () =>
+    page.evaluate(() => window.preview.platform.push.scheduledReminders.length);
+  await expect.poll(countScheduledReminders).toBeGreaterThan(0);
+
+  await getButton(page, /^Delete reminder: /).click();
+  await confirmDialog(page, 'Delete');
+
+  await expect(getButton(page, /^Edit reminder: /)).toBeHidden();
+  await expect.poll(countScheduledReminders).toBe(0);
+  expect(await user.call('GET', '/reminders')).toEqual({ items: [] });
 });
 
 test('a reminder is scheduled in Phoenix time and its tap opens Compare', async ({
