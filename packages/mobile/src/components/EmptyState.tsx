@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { IconDisc } from './IconDisc';
+import { preventOrphan } from './lineBreaks';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -34,7 +35,7 @@ export function EmptyState({
       </Text>
       {!!message && (
         <Text color="textSecondary" align="center" style={styles.message}>
-          {message}
+          {preventOrphan(message)}
         </Text>
       )}
       {action && <Button style={styles.action} {...action} />}

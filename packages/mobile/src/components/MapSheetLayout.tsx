@@ -12,6 +12,7 @@ import {
 
 import type { MapPadding } from '../platform';
 import { createStyles, spacing, touchTarget } from '../theme';
+import { FooterFade, StatusBarFade } from './EdgeFade';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { useSheetChromeProps } from './Sheet';
@@ -75,6 +76,7 @@ export function MapSheetLayout({
           bottom: restingHeight + spacing.xl,
           left: MAP_MARGIN,
         })}
+        <StatusBarFade />
       </View>
       <Row style={[styles.header, { top: headerTop }]}>
         {hasBackButton ? (
@@ -117,6 +119,7 @@ export function MapSheetLayout({
             { paddingBottom: Math.max(insets.bottom, spacing.md) },
           ]}
         >
+          {!!footer && <FooterFade color="sheet" />}
           {footer}
         </View>
       </KeyboardAvoidingView>
@@ -144,5 +147,5 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  filledFooter: { paddingTop: spacing.md, backgroundColor: colors.sheet },
+  filledFooter: { paddingTop: spacing.sm, backgroundColor: colors.sheet },
 }));

@@ -6,6 +6,7 @@ import { spacing, type Tone, toneColors } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { preventOrphan } from './lineBreaks';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -36,7 +37,7 @@ export function Notice({
           <Text variant="bodyStrong" color={color}>
             {title}
           </Text>
-          {!!message && <Text variant="caption">{message}</Text>}
+          {!!message && <Text variant="caption">{preventOrphan(message)}</Text>}
         </View>
       </Row>
       {action && (

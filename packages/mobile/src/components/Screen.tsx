@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
+import { FooterFade } from './EdgeFade';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { IsOnPageContext } from './surface';
@@ -54,7 +55,10 @@ export function Screen({
           <View style={styles.body}>{children}</View>
         )}
         {!!footer && (
-          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+          <View style={[styles.footer, { paddingBottom }]}>
+            <FooterFade color="page" />
+            {footer}
+          </View>
         )}
       </KeyboardAvoidingView>
     </IsOnPageContext>

@@ -16,7 +16,7 @@ import { SettingsTab } from './accountScreens';
 import { TrafficTab } from './incidentScreens';
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 54;
+const TAB_BAR_HEIGHT = 58;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -33,6 +33,8 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar's height is fixed.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.micro,

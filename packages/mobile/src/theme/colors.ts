@@ -70,7 +70,7 @@ export const lightColors = {
   dangerTint: '#FDE9E7',
   alertCard: '#17181C',
   toast: '#17181C',
-  mapBackground: '#E9E8E3',
+  mapBackground: '#F0EEE7',
   routeCasing: '#FFFFFF',
   /** A road without live data on the regional map. */
   roadWithoutData: traffic.grey,

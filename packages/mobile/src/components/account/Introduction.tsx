@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
+import { preventOrphan } from '../lineBreaks';
 import { Text } from '../Text';
 
 interface IntroductionProps {
@@ -17,7 +18,7 @@ export function Introduction({ title, message }: IntroductionProps) {
       <Text role="heading" variant={isNarrow ? 'mediumTitle' : 'largeTitle'}>
         {title}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      <Text color="textSecondary">{preventOrphan(message)}</Text>
     </View>
   );
 }

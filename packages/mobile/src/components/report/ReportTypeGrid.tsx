@@ -31,12 +31,7 @@ export function ReportTypeGrid({ isCompact, onSelect }: ReportTypeGridProps) {
           ]}
         >
           <IncidentIcon type={type} size={isCompact ? 40 : 58} />
-          <Text
-            variant={index === 0 ? 'title' : labelVariant}
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text variant={index === 0 ? 'title' : labelVariant} align="center">
             {INCIDENT_LABELS[type]}
           </Text>
         </Touchable>
@@ -52,12 +47,17 @@ const useStyles = createStyles(colors => ({
     flexGrow: 1,
     minHeight: touchTarget.driving,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
+    paddingHorizontal: 2,
     paddingVertical: 14,
     borderRadius: radius.card,
     backgroundColor: colors.fill,
   },
   compactTile: { gap: 2, paddingVertical: spacing.sm },
-  wideTile: { flexBasis: '100%', flexDirection: 'row', gap: spacing.md },
+  wideTile: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
 }));

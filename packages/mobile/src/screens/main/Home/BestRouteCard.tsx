@@ -3,7 +3,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import Split from 'lucide-react-native/icons/split';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Row, Text } from '../../../components';
+import { Button, preventOrphan, Row, Text } from '../../../components';
 import { StartDriveButton } from '../../../components/routes/StartDriveButton';
 import { usePlatform } from '../../../context/PlatformContext';
 import { joinDetails } from '../../../helpers/format';
@@ -72,9 +72,9 @@ function RecommendationCard({ recommendation }: RecommendationCardProps) {
             : 'Your next drive'}
         </Text>
         <Text variant="title" color="onBrand">
-          {headline}
+          {preventOrphan(headline)}
         </Text>
-        <Text color="onBrandSecondary">{detail}</Text>
+        <Text color="onBrandSecondary">{preventOrphan(detail)}</Text>
         <Row isWrapping style={styles.actions}>
           <StartDriveButton
             route={best}

@@ -11,6 +11,7 @@ import {
   IconButton,
   METRO_CENTER,
   METRO_ZOOM,
+  StatusBarFade,
   STREET_ZOOM,
   ThemedMap,
 } from '../../../components';
@@ -108,6 +109,7 @@ export function TrafficScreen() {
           ]}
           onViewportChange={setViewport}
         />
+        <StatusBarFade />
       </View>
       <View
         style={[

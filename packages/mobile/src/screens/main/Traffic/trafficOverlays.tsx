@@ -10,9 +10,9 @@ import type { Colors } from '../../../theme';
 import { ClusterMarker } from './ClusterMarker';
 import type { IncidentCluster } from './clusterIncidents';
 
-const HIGHLIGHT_WIDTH = 14;
+const HIGHLIGHT_WIDTH = 12;
 /** The share of the route's color in a highlight. Translucent bands would blotch where they overlap. */
-const HIGHLIGHT_TINT = 0.5;
+const HIGHLIGHT_TINT = 0.4;
 
 /** Draws each saved route as a wide, pale band beneath the traffic. */
 export function buildRouteHighlights(

@@ -9,6 +9,7 @@ import {
   Button,
   fitCamera,
   MapSheetLayout,
+  preventWrapping,
   Row,
   StatBox,
   Text,
@@ -31,7 +32,6 @@ import { describeTripTime } from './tripWording';
 
 /** A report goes on warning drivers after its trip has ended. */
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
-const NO_BREAK_SPACE = '\u00A0';
 
 export function TripSummaryScreen({
   navigation,
@@ -58,10 +58,7 @@ export function TripSummaryScreen({
     >
       <View>
         <Text variant="overline" color="textSecondary">
-          {joinDetails(
-            summary.route.name,
-            ending.replaceAll(' ', NO_BREAK_SPACE)
-          )}
+          {joinDetails(summary.route.name, preventWrapping(ending))}
         </Text>
         <Text role="heading" variant={isNarrow ? 'mediumTitle' : 'largeTitle'}>
           {describeTripTime(summary)}
