@@ -201,3 +201,20 @@ test('a faster alternate is announced and taken with one button', async ({
     .toContain('Switched to Red Mountain.');
   await expect(page.getByLabel(/min left, On time/)).toBeVisible();
 });
+
+test('the top card shows slow traffic that nobody has reported', async ({
+  page,
+  phone,
+  car,
+  user,
+  backend,
+}) => {
+  const route = await user.createRoute();
+  await startDrive({ page, phone, car, user }, route, ON_I_10_MI);
+
+  await backend.setTraffic(route.segmentIds, 0.3);
+
+  await expect(
+    page.getByRole('heading', { name: /^Slow for \d/ })
+  ).toBeVisible();
+});

@@ -13,7 +13,7 @@ test('drive with alerts', async ({ page, phone, car, user, backend }) => {
   const route = await user.createRoute();
   await backend.setRushHourTraffic(route);
   await startDrive({ page, phone, car, user }, route, 12.4);
-  await phone.takeScreenshots('drive-clear');
+  await phone.takeScreenshots('drive-in-slowdown');
 
   for (let count = 0; count < 4; count++)
     await reportAsAnotherDriver(backend, route, 14.2);

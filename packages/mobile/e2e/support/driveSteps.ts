@@ -28,9 +28,7 @@ export async function startDrive(
   await car.parkOn(route, offsetMi);
   await getButton(page, 'Start drive').click();
   await expect(getButton(page, 'Report')).toBeVisible();
-  await expect(
-    page.getByText(/No reports ahead| ahead$/).first()
-  ).toBeVisible();
+  await expect(page.getByText(/\sahead$/).first()).toBeVisible();
 }
 
 /** Reports as a new user, since one user can report only every 2 minutes. */

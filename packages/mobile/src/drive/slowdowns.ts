@@ -19,7 +19,7 @@ export interface TrafficQueue {
   segmentIds: string[];
 }
 
-function isCongested(
+export function isCongested(
   speed: SegmentSpeed | undefined
 ): speed is SegmentSpeed & { mph: number } {
   return (

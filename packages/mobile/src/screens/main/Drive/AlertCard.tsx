@@ -3,7 +3,13 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { StyleSheet, View } from 'react-native';
 
-import { IncidentIcon, RoadShield, Row, Text } from '../../../components';
+import {
+  IncidentIcon,
+  preventWrapping,
+  RoadShield,
+  Row,
+  Text,
+} from '../../../components';
 import { selectIsMuted, type UpcomingIncident } from '../../../drive/selectors';
 import { formatDistance, formatDistanceValue } from '../../../helpers/distance';
 import { formatRoadLocation, joinDetails } from '../../../helpers/format';
@@ -32,7 +38,8 @@ export function AlertCard({ next, following }: AlertCardProps) {
   const evidence =
     incident.source === 'public'
       ? 'Official'
-      : incident.confirms > 0 && `${incident.confirms} confirmed`;
+      : incident.confirms > 0 &&
+        preventWrapping(`${incident.confirms} confirmed`);
   return (
     <View
       testID={hasAlerted ? 'alert-banner' : 'incident-preview'}

@@ -7,7 +7,6 @@ import {
   formatMiles,
   formatMinutes,
   joinDetails,
-  NO_VALUE,
 } from '../../../helpers/format';
 import { formatTime } from '../../../helpers/time';
 import { useDriveSelector } from '../../../hooks/useDriveSelector';
@@ -28,9 +27,9 @@ export function ArrivalEstimate() {
   if (!estimate.isKnown) {
     return (
       <EstimateText
-        title={NO_VALUE}
-        details={`${distance} left`}
-        color="textSecondary"
+        title={distance}
+        details="left on your route"
+        color="text"
       />
     );
   }

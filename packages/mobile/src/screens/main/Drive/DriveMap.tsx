@@ -13,6 +13,7 @@ import {
   useDriveReference,
   useDriveSelector,
 } from '../../../hooks/useDriveSelector';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { MapCamera } from '../../../platform';
 import { useTheme } from '../../../theme';
 import { CarMarker } from './CarMarker';
@@ -21,6 +22,8 @@ import { buildDriveLines, listAdvisedPoints } from './driveLines';
 /** Shows about two miles ahead on a freeway and one on a street. */
 const WIDE_ZOOM = 13.8;
 const STREET_ZOOM = 14.8;
+/** A small phone has less room between the car and the cards. */
+const NARROW_ZOOM_OFFSET = -0.6;
 /** The driven part grows in steps that the car's marker covers. */
 const DRIVEN_STEP_MI = 0.05;
 const INCIDENT_MARKER_SIZE = 42;
@@ -41,6 +44,7 @@ export function DriveMap({
   onPan,
 }: DriveMapProps) {
   const { colors } = useTheme();
+  const zoomOffset = useIsNarrowScreen() ? NARROW_ZOOM_OFFSET : 0;
   const car = useDriveSelector(selectCarPosition);
   const route = useDriveReference(selectRoute);
   const drivenMi = useDriveSelector(selectDrivenMi) ?? 0;
@@ -65,7 +69,7 @@ export function DriveMap({
     mode: 'follow',
     center: car.point,
     headingDeg: car.headingDeg,
-    zoom: car.isZoomedOut ? WIDE_ZOOM : STREET_ZOOM,
+    zoom: (car.isZoomedOut ? WIDE_ZOOM : STREET_ZOOM) + zoomOffset,
   };
   const carMarker = (
     <CarMarker isLive={car.isLive} hasArrow={!cameraOverride} />

@@ -5,7 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../../components';
+import { IconButton, StatusBarFade } from '../../../components';
 import { DriveAdBanner } from '../../../components/ads/DriveAdBanner';
 import { ReportButton } from '../../../components/report/ReportButton';
 import { ReportSheet } from '../../../components/report/ReportSheet';
@@ -43,6 +43,7 @@ export function DriveScreen() {
         wayBackPoints={wayBack.points}
         onPan={camera.suspendFollowing}
       />
+      <StatusBarFade />
       <View style={[styles.overlay, { paddingTop: insets.top + spacing.xs }]}>
         <HeadlineCard wayBack={wayBack} />
         <DrivePrompt />

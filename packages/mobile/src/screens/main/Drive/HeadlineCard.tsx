@@ -2,6 +2,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -9,6 +10,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import RouteIcon from 'lucide-react-native/icons/route';
 import RouteOff from 'lucide-react-native/icons/route-off';
 
+import { preventWrapping } from '../../../components';
 import { useLocationPermission } from '../../../context/LocationPermissionContext';
 import {
   type Headline,
@@ -16,11 +18,12 @@ import {
   selectHeadline,
 } from '../../../drive/selectors';
 import { formatDistance } from '../../../helpers/distance';
-import { formatRoad, joinDetails } from '../../../helpers/format';
+import { formatMph, formatRoad, joinDetails } from '../../../helpers/format';
 import { useDriveSelector } from '../../../hooks/useDriveSelector';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { AlertCard } from './AlertCard';
 import { MessageCard, type MessageCardProps } from './MessageCard';
+import { selectSlowdown, type Slowdown } from './selectSlowdown';
 import { useIsOutsideCoverage } from './useIsOutsideCoverage';
 import type { WayBack } from './useWayBack';
 
@@ -30,6 +33,7 @@ interface HeadlineCardProps {
 
 export function HeadlineCard({ wayBack }: HeadlineCardProps) {
   const headline = useDriveSelector(selectHeadline);
+  const slowdown = useDriveSelector(selectSlowdown);
   const permission = useLocationPermission();
   const isOutsideCoverage = useIsOutsideCoverage();
   const isOffline = useIsOffline();
@@ -57,7 +61,25 @@ export function HeadlineCard({ wayBack }: HeadlineCardProps) {
       />
     );
   }
+  if (headline.kind === 'clear' && slowdown)
+    return <MessageCard {...describeSlowdown(slowdown)} />;
   return <MessageCard {...describeHeadline(headline, wayBack, isOffline)} />;
+}
+
+function describeSlowdown({
+  isEntered,
+  distance,
+  mph,
+}: Slowdown): MessageCardProps {
+  return {
+    icon: Gauge,
+    tone: 'slowdown',
+    title: `${isEntered ? 'Slow for' : 'Slowdown in'} ${formatDistance(distance)}`,
+    message: joinDetails(
+      `Down to ${formatMph(mph)}`,
+      preventWrapping('No reports ahead')
+    ),
+  };
 }
 
 function describeHeadline(
@@ -75,7 +97,7 @@ function describeHeadline(
           headline.isFinalStretch
             ? 'Rest of the way'
             : `Next ${LOOKAHEAD_MI} miles`,
-          `updated ${headline.dataAge}`
+          preventWrapping(`updated ${headline.dataAge}`)
         ),
       };
     case 'noData':

@@ -7,7 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Text } from '../../../components';
+import { Icon, preventOrphan, Row, Text } from '../../../components';
 import { isNearDestination } from '../../../drive/arrival';
 import { getSegmentAt } from '../../../drive/driveRoute';
 import { isConnectionLost } from '../../../drive/signal';
@@ -131,7 +131,7 @@ function Pill({ icon, color, text }: PillProps) {
         maxFontSizeMultiplier={DRIVE_FONT_SCALE}
         style={styles.text}
       >
-        {text}
+        {preventOrphan(text)}
       </Text>
     </Row>
   );
