@@ -1,7 +1,7 @@
 // Home, Route Detail, Alternates, Compare and reminders.
 import type { Schemas } from '../src/services/schemas';
 import { expect, test } from './support';
-import { confirmDialog } from './support/accountSteps';
+import { confirmDialog, getHeading } from './support/accountSteps';
 import {
   chooseRouteOption,
   createAlternate,
@@ -160,11 +160,10 @@ test('a renamed group keeps its routes and its name after a restart', async ({
   await page.getByLabel('Trip name').fill('To the office');
   await getButton(page, 'Save name').click();
 
-  const heading = page.getByRole('heading', { name: 'To the office' });
-  await expect(heading).toBeVisible();
+  await expect(page.getByText('To the office · 2 routes')).toBeVisible();
   await phone.openApp(user);
   await getButton(page, 'Compare routes').click();
-  await expect(heading).toBeVisible();
+  await expect(getHeading(page, 'To the office')).toBeVisible();
   await expect(getRouteCard(page, 'Price Freeway')).toBeVisible();
 });
 

@@ -21,6 +21,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
+  /** Dims the title of a row that has little to say. */
+  isMuted?: boolean;
   isDisabled?: boolean;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
@@ -44,15 +46,17 @@ export function ListRow({
   trailing = onPress && (
     <Icon icon={ChevronRight} size={18} color="textSecondary" />
   ),
+  isMuted,
   isDisabled,
   isChecked,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: ListRowProps) {
+  const textColor = isMuted ? 'textSecondary' : 'text';
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+        <Text variant="bodyStrong" color={isDestructive ? 'danger' : textColor}>
           {title}
         </Text>
         {!!subtitle && (

@@ -1,15 +1,12 @@
 // Encodes and decodes geometries, and finds positions along them.
 import polyline from '@mapbox/polyline';
 
-import { findMinimum } from './collections';
 import {
   getBearingDeg,
   getDistanceMi,
   interpolatePoint,
   type Point,
 } from './geometry';
-
-const DISTINCT_POINT_SAMPLE_COUNT = 60;
 
 /** A line with the cumulative distance at each of its points. */
 export interface MeasuredLine {
@@ -82,30 +79,4 @@ export function sliceLine(
     ),
     getPointAtOffset(line, toMi),
   ];
-}
-
-function sampleLine(line: MeasuredLine): Point[] {
-  return Array.from({ length: DISTINCT_POINT_SAMPLE_COUNT }, (_, index) =>
-    getPointAtOffset(
-      line,
-      (line.lengthMi * (index + 0.5)) / DISTINCT_POINT_SAMPLE_COUNT
-    )
-  );
-}
-
-/** Returns a point of `line` far from the other `lines`, or else its middle. */
-export function findDistinctPoint(
-  line: MeasuredLine,
-  lines: readonly MeasuredLine[]
-): Point {
-  const middle = getPointAtOffset(line, line.lengthMi / 2);
-  const otherPoints = lines.filter(other => other !== line).flatMap(sampleLine);
-  const getClearanceMi = (point: Point) =>
-    Math.min(...otherPoints.map(other => getDistanceMi(point, other)));
-  return (
-    findMinimum(
-      [middle, ...sampleLine(line)],
-      point => -getClearanceMi(point)
-    ) ?? middle
-  );
 }

@@ -2,14 +2,12 @@
 // traffic colors, the others in their own.
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { formatMinutes } from '../../helpers/format';
-import {
-  decodePolyline,
-  findDistinctPoint,
-  measureLine,
-} from '../../helpers/polyline';
+import { decodePolyline, measureLine } from '../../helpers/polyline';
 import type { MapMarker, MapPadding } from '../../platform';
+import { resolveCamera } from '../../platform/mapCamera';
 import type { Schemas } from '../../services/schemas';
 import { createStyles, radius, shadow, useTheme } from '../../theme';
 import { fitCamera } from '../map/camera';
@@ -20,6 +18,7 @@ import {
 } from '../map/overlays';
 import { ThemedMap } from '../map/ThemedMap';
 import { Text } from '../Text';
+import { placeLabels } from './placeLabels';
 
 interface AlternatesMapProps {
   routes: readonly Schemas['Route'][];
@@ -38,18 +37,30 @@ export function AlternatesMap({
 }: AlternatesMapProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const drawnRoutes = useMemo(() => {
-    const measuredRoutes = routes.map(route => ({
-      route,
-      line: measureLine(decodePolyline(route.geometry)),
-    }));
-    const lines = measuredRoutes.map(({ line }) => line);
-    return measuredRoutes.map(({ route, line }) => ({
-      route,
-      line,
-      labelPoint: findDistinctPoint(line, lines),
-    }));
-  }, [routes]);
+  const drawnRoutes = useMemo(
+    () =>
+      routes.map(route => ({
+        route,
+        line: measureLine(decodePolyline(route.geometry)),
+      })),
+    [routes]
+  );
+  const camera = fitCamera(
+    drawnRoutes.flatMap(({ line }) => line.points),
+    padding
+  );
+  const selectedLine = drawnRoutes.find(
+    ({ route }) => route.id === selectedRouteId
+  )?.line;
+  const markers = [
+    ...buildEndMarkers(selectedLine?.points ?? []),
+    ...incidentMarkers,
+  ];
+  const labelPoints = placeLabels(
+    drawnRoutes.map(({ line }) => line),
+    markers.map(({ point }) => point),
+    resolveCamera(camera, useSafeAreaFrame()).zoom
+  );
 
   const lines = drawnRoutes.flatMap(({ route, line }) =>
     route.id === selectedRouteId
@@ -59,23 +70,30 @@ export function AlternatesMap({
           onPress: () => onSelect(route.id),
         })
   );
-  const labelMarkers = drawnRoutes.map(({ route, labelPoint }): MapMarker => {
+  const labelMarkers = routes.flatMap((route, index): MapMarker | [] => {
+    const point = labelPoints[index];
+    if (!point) return [];
     const isSelected = route.id === selectedRouteId;
     const label = formatMinutes(route.estimateMin);
     return {
       id: `${route.id}-${label}-${isSelected}`,
-      point: labelPoint,
-      anchor: 'bottom',
+      point,
       zIndex: isSelected ? 3 : 2,
       accessibilityLabel: `${label} by ${route.name}`,
       onPress: () => onSelect(route.id),
       content: (
         <View style={styles.labelFrame}>
-          <View style={[styles.label, isSelected && styles.selectedLabel]}>
+          <View
+            style={[
+              styles.label,
+              isSelected ? styles.selectedLabel : { borderColor: route.color },
+            ]}
+          >
             <Text
               variant="captionStrong"
               color={isSelected ? 'onAction' : 'text'}
               numberOfLines={1}
+              allowFontScaling={false}
             >
               {label}
             </Text>
@@ -84,23 +102,13 @@ export function AlternatesMap({
       ),
     };
   });
-  const selectedPoints =
-    drawnRoutes.find(({ route }) => route.id === selectedRouteId)?.line
-      .points ?? [];
 
   return (
     <ThemedMap
       accessibilityLabel="Map of the alternates"
-      camera={fitCamera(
-        drawnRoutes.flatMap(({ line }) => line.points),
-        padding
-      )}
+      camera={camera}
       lines={lines}
-      markers={[
-        ...buildEndMarkers(selectedPoints),
-        ...incidentMarkers,
-        ...labelMarkers,
-      ]}
+      markers={[...markers, ...labelMarkers]}
     />
   );
 }
@@ -108,11 +116,12 @@ export function AlternatesMap({
 const useStyles = createStyles(colors => ({
   labelFrame: { padding: 6 },
   label: {
-    paddingHorizontal: 9,
-    paddingVertical: 4,
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderWidth: 2,
     borderRadius: radius.control - 4,
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
   },
-  selectedLabel: { backgroundColor: colors.action },
+  selectedLabel: { borderColor: colors.action, backgroundColor: colors.action },
 }));

@@ -1,13 +1,11 @@
 // The routes of a group side by side for a departure now, with the best marked.
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Radio from 'lucide-react-native/icons/radio';
 import Split from 'lucide-react-native/icons/split';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
   buildIncidentMarkers,
-  Button,
   EmptyState,
   IconButton,
   LocationDeniedNotice,
@@ -20,6 +18,7 @@ import {
 } from '../../../components';
 import { AdBanner } from '../../../components/ads/AdBanner';
 import { AlternatesMap } from '../../../components/routes/AlternatesMap';
+import { ListenButton } from '../../../components/routes/ListenButton';
 import { RouteCard } from '../../../components/routes/RouteCard';
 import { StartDriveButton } from '../../../components/routes/StartDriveButton';
 import { findBestRoute } from '../../../helpers/routeRanking';
@@ -103,15 +102,7 @@ export function CompareScreen({
       )}
       footer={
         <Row>
-          <Button
-            label="Listen to the traffic report"
-            icon={Radio}
-            isIconOnly
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate('AudioReport', { routeId: selected.id })
-            }
-          />
+          <ListenButton routeId={selected.id} />
           <StartDriveButton
             route={selected}
             label={`Drive ${selected.name}`}

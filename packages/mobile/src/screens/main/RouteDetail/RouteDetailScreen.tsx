@@ -1,5 +1,4 @@
 // One route on the map, over its times, incidents, community and trips.
-import Radio from 'lucide-react-native/icons/radio';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +18,7 @@ import {
 } from '../../../components';
 import { AdBanner } from '../../../components/ads/AdBanner';
 import { CommunityRow } from '../../../components/CommunityRow';
+import { ListenButton } from '../../../components/routes/ListenButton';
 import { SavedRouteGate } from '../../../components/routes/SavedRouteGate';
 import { StartDriveButton } from '../../../components/routes/StartDriveButton';
 import { formatMiles, joinDetails } from '../../../helpers/format';
@@ -87,13 +87,7 @@ function RouteDetail({ route }: RouteDetailProps) {
       )}
       footer={
         <Row isWrapping>
-          <Button
-            label="Listen to the traffic report"
-            icon={Radio}
-            isIconOnly
-            variant="secondary"
-            onPress={() => navigation.navigate('AudioReport', { routeId })}
-          />
+          <ListenButton routeId={routeId} />
           <Button
             label="Alternates"
             variant="secondary"

@@ -10,6 +10,7 @@ import {
 } from '../../../helpers/format';
 import type { Schemas } from '../../../services/schemas';
 import { radius, useTheme } from '../../../theme';
+import { groupSections, type SectionGroup } from './groupSections';
 
 type Section = Schemas['CommunitySection'];
 
@@ -24,26 +25,12 @@ interface SectionListProps {
 }
 
 export function SectionList({ sections }: SectionListProps) {
-  const { colors } = useTheme();
   return (
     <>
       <SectionLabel>What drivers are seeing</SectionLabel>
       <Card isList>
-        {sections.map(section => (
-          <ListRow
-            key={section.offsetMi}
-            title={formatRoad(section.road)}
-            subtitle={formatDetails(section)}
-            leading={
-              <View
-                style={[
-                  styles.colorBar,
-                  { backgroundColor: colors.traffic[section.color] },
-                ]}
-              />
-            }
-            trailing={<SectionSpeed section={section} />}
-          />
+        {groupSections(sections).map(group => (
+          <SectionRow key={group[0].offsetMi} group={group} />
         ))}
         {sections.length === 0 && (
           <ListRow
@@ -56,15 +43,39 @@ export function SectionList({ sections }: SectionListProps) {
   );
 }
 
+interface SectionRowProps {
+  group: SectionGroup;
+}
+
+function SectionRow({ group }: SectionRowProps) {
+  const { colors } = useTheme();
+  const [section] = group;
+  return (
+    <ListRow
+      title={formatTitle(group)}
+      subtitle={formatDetails(section)}
+      isMuted={section.mph === undefined}
+      leading={
+        <View
+          style={[
+            styles.colorBar,
+            { backgroundColor: colors.traffic[section.color] },
+          ]}
+        />
+      }
+      trailing={section.mph !== undefined && <SectionSpeed section={section} />}
+    />
+  );
+}
+
 interface SectionSpeedProps {
   section: Section;
 }
 
 function SectionSpeed({ section: { mph, drivers } }: SectionSpeedProps) {
-  const color = mph === undefined ? 'textSecondary' : 'text';
   return (
     <View style={styles.speed}>
-      <Text variant="headline" color={color} isNumeric>
+      <Text variant="headline" isNumeric>
         {formatMph(mph)}
       </Text>
       {drivers !== undefined && (
@@ -74,6 +85,14 @@ function SectionSpeed({ section: { mph, drivers } }: SectionSpeedProps) {
       )}
     </View>
   );
+}
+
+/** "I-10 West", or "Ray Rd to I-10" for a group of several roads. */
+function formatTitle([first, ...others]: SectionGroup): string {
+  const lastName = others.at(-1)?.road.name;
+  return first.road.name && lastName && lastName !== first.road.name
+    ? `${first.road.name} to ${lastName}`
+    : formatRoad(first.road);
 }
 
 function formatDetails(section: Section): string {

@@ -4,13 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import {
   Icon,
+  LocationDeniedNotice,
   OfflineBanner,
   QueryState,
   Row,
   Screen,
   Text,
 } from '../../../components';
+import { ListenButton } from '../../../components/routes/ListenButton';
 import { SavedRouteGate } from '../../../components/routes/SavedRouteGate';
+import { StartDriveButton } from '../../../components/routes/StartDriveButton';
 import { useUser } from '../../../context/AuthContext';
 import {
   useRouteChanges,
@@ -41,8 +44,18 @@ function TodayContent({ route }: TodayContentProps) {
   useRouteChanges([route], () => void community.refetch());
 
   return (
-    <Screen title={`Today on ${route.name}`} onRefresh={community.refetch}>
+    <Screen
+      title={`Today on ${route.name}`}
+      onRefresh={community.refetch}
+      footer={
+        <Row>
+          <ListenButton routeId={route.id} />
+          <StartDriveButton route={route} style={styles.fill} />
+        </Row>
+      }
+    >
       <OfflineBanner updatedAtMs={community.dataUpdatedAt} />
+      <LocationDeniedNotice purpose="start a drive" />
       <QueryState query={community}>
         {({ daily, sections, reports }) => (
           <>
@@ -51,7 +64,7 @@ function TodayContent({ route }: TodayContentProps) {
             <ReportList reports={reports} />
             <Row style={styles.privacyNote}>
               <Icon icon={ShieldCheck} size={16} color="textSecondary" />
-              <Text variant="caption" color="textSecondary" style={styles.text}>
+              <Text variant="caption" color="textSecondary" style={styles.fill}>
                 {sharingEnabled
                   ? 'No one sees your name or where you are.'
                   : 'Sharing is off, so you aren’t counted here.'}
@@ -66,5 +79,5 @@ function TodayContent({ route }: TodayContentProps) {
 
 const styles = StyleSheet.create({
   privacyNote: { paddingHorizontal: spacing.xs },
-  text: { flex: 1 },
+  fill: { flex: 1 },
 });
