@@ -41,9 +41,9 @@ test('an ad goes from the operator’s map to the driver’s ear to the report',
     await page.getByLabel('Audio script').fill('Cold brew is two dollars.');
     await getButton(page, /^Listen · /).click();
     await expect.poll(() => listSpokenAds(phone)).toHaveLength(1);
-    await choosePicture(page, await getButton(page, 'Save').screenshot());
+    await choosePicture(page, await getButton(page, 'Publish ad').screenshot());
     await expect(getButton(page, 'Change picture')).toBeVisible();
-    await getButton(page, 'Save').click();
+    await getButton(page, 'Publish ad').click();
     await expect(getButton(page, 'Mesquite Coffee, Live')).toContainText(
       'Weekdays · 5:30 – 10:00 AM'
     );
@@ -68,7 +68,7 @@ test('an ad goes from the operator’s map to the driver’s ear to the report',
   await test.step('the report counts it', async () => {
     await openAdList(page, phone, operator);
     await getButton(page, 'Actions for Mesquite Coffee').click();
-    await getButton(page, 'Report').click();
+    await getButton(page, 'View report').click();
     await expect(
       page.getByLabel('Audio plays: 1', { exact: true })
     ).toBeVisible();
@@ -91,7 +91,7 @@ test('invalid input gets errors beside its fields and stays in the form', async 
   await page.getByLabel('Audio script').fill('a'.repeat(241));
   await page.getByLabel('Last day').fill('2024-01-01');
   await choosePicture(page, Buffer.from('not a picture'));
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Publish ad').click();
 
   for (const message of [
     'Add at least one road.',
@@ -157,4 +157,16 @@ test('an ad can be paused, duplicated and deleted', async ({
     .click();
 
   await expect.poll(() => listAds(operator)).toHaveLength(1);
+});
+
+test('an operator without routes reaches the ads from Home', async ({
+  page,
+  phone,
+  operator,
+}) => {
+  await phone.openApp(operator);
+
+  await getButton(page, /^Ads, /).click();
+
+  await expect(page.getByText('No ads yet')).toBeVisible();
 });

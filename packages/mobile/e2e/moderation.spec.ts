@@ -114,6 +114,7 @@ test('clearing a report ends it without a penalty', async ({
   await getCaseCard(page, incident).getByText('Evidence').click();
 
   await getButton(page, 'Clear without penalty').click();
+  await confirmDialog(page, 'Clear report');
 
   await expect.poll(() => listIncidentIds(user)).not.toContain(incident.id);
   expect(await user.call('GET', '/me')).toMatchObject({ trust: 50 });

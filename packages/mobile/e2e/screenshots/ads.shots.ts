@@ -63,11 +63,12 @@ test('new ad and target picker', async ({ page, phone, operator }) => {
   await getButton(page, 'New ad').click();
   await phone.takeScreenshots('ads-editor-new');
   await page.getByLabel('Last day').fill('2024-01-01');
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Publish ad').click();
   await scrollToTop(getButton(page, 'Open the map'));
   await phone.takeScreenshots('ads-editor-errors');
 
   await getButton(page, 'Choose roads').click();
+  await expect(page.getByTestId('toast')).toBeHidden();
   await phone.takeScreenshots('ads-target-empty');
   await phone.pressMap(CHANDLER_BLVD_TAP);
   await expect(page.getByText('Now tap where it ends')).toBeVisible();

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ON_ROUTE_LABEL } from '../../ads/adText';
 import { joinDetails } from '../../helpers/format';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Schemas } from '../../services/schemas';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
@@ -19,12 +20,9 @@ interface AdCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function AdCard({
-  ad,
-  placeLabel = ON_ROUTE_LABEL,
-  onPress,
-  style,
-}: AdCardProps) {
+export function AdCard({ ad, placeLabel, onPress, style }: AdCardProps) {
+  // A narrow card has no room for both the default label and the ellipsis.
+  const defaultLabel = !(useIsNarrowScreen() && onPress) && ON_ROUTE_LABEL;
   return (
     <Card
       onPress={onPress}
@@ -37,7 +35,7 @@ export function AdCard({
       <AdArtwork imageUrl={ad.imageUrl} />
       <View style={styles.texts}>
         <Text variant="overline" color="textSecondary" numberOfLines={1}>
-          {joinDetails('Sponsored', placeLabel)}
+          {joinDetails('Sponsored', placeLabel ?? defaultLabel)}
         </Text>
         <Text variant="headline" numberOfLines={1}>
           {ad.title}

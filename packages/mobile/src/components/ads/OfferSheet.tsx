@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { preventOrphan } from '../lineBreaks';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -48,30 +49,12 @@ export function OfferSheet({
       subtitle="Sponsored"
     >
       <Row gap={spacing.lg}>
-        <AdArtwork imageUrl={ad.imageUrl} size={96} />
+        <AdArtwork imageUrl={ad.imageUrl} size={80} />
         <Text variant="title" style={styles.fill}>
-          {ad.offerText || `On ${reason.roadLabel}`}
+          {preventOrphan(ad.offerText || `On ${reason.roadLabel}`)}
         </Text>
       </Row>
       {!!ad.audioText && <Text color="textSecondary">{ad.audioText}</Text>}
-      <Card tone="action" style={styles.explanation}>
-        <Row gap={spacing.md} style={styles.point}>
-          <Icon icon={Route} color="action" />
-          <View style={styles.fill}>
-            <Text role="heading" variant="bodyStrong">
-              Why this ad?
-            </Text>
-            <Text>{explainAdChoice(reason)}</Text>
-          </View>
-        </Row>
-        <Row gap={spacing.md} style={styles.point}>
-          <Icon icon={ShieldCheck} color="action" />
-          <Text variant="caption" style={styles.fill}>
-            Advertisers only see totals, never your name, your routes or where
-            you are.
-          </Text>
-        </Row>
-      </Card>
       {!!ad.linkUrl && (
         <Button
           label="Visit website"
@@ -79,6 +62,26 @@ export function OfferSheet({
           onPress={openWebsite}
         />
       )}
+      <Card style={styles.explanation}>
+        <Row gap={spacing.md} style={styles.point}>
+          <Icon icon={Route} color="action" />
+          <View style={styles.fill}>
+            <Text role="heading" variant="bodyStrong">
+              Why this ad?
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {explainAdChoice(reason)}
+            </Text>
+          </View>
+        </Row>
+        <Row gap={spacing.md} style={styles.point}>
+          <Icon icon={ShieldCheck} color="action" />
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
+            Advertisers only see totals, never your name, your routes or where
+            you are.
+          </Text>
+        </Row>
+      </Card>
       <Button
         label="Hide this ad"
         icon={EyeOff}

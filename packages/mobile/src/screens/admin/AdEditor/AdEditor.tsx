@@ -11,12 +11,13 @@ import {
   useWatch,
 } from 'react-hook-form';
 
-import { Button, Screen } from '../../../components';
+import { Button, Screen, SectionLabel } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useToast } from '../../../context/ToastContext';
 import { setServerErrors } from '../../../helpers/formErrors';
+import { formatDate } from '../../../helpers/time';
 import { useStackNavigation } from '../../../navigation/stack';
 import { type Ad, cacheAd, saveAd } from '../../../services/adAdmin';
 import { ApiError, getErrorMessage } from '../../../services/apiError';
@@ -34,11 +35,17 @@ import { ManageSection } from './ManageSection';
 import { PreviewSection } from './PreviewSection';
 import { ResultsCard } from './ResultsCard';
 import { ScheduleCard } from './ScheduleCard';
+import { ScheduleSummary } from './ScheduleSummary';
 import { TargetCard } from './TargetCard';
 
 interface AdEditorProps {
   /** Absent for a new ad. */
   ad?: Ad;
+}
+
+function describePublication({ title, status, startsAt }: Ad): string {
+  if (status === 'scheduled') return `${title} starts ${formatDate(startsAt)}.`;
+  return `${title} ${status === 'live' ? 'is live' : 'has already ended'}.`;
 }
 
 export function AdEditor({ ad }: AdEditorProps) {
@@ -80,7 +87,10 @@ export function AdEditor({ ad }: AdEditorProps) {
     try {
       const savedAd = await saveAd(api, buildAdInput(values, ad), ad?.id);
       cacheAd(queryClient, api, savedAd);
-      showToast(`${savedAd.title} saved.`, 'success');
+      showToast(
+        ad ? `${savedAd.title} saved.` : describePublication(savedAd),
+        'success'
+      );
       setIsFinished(true);
     } catch (error) {
       setServerErrors(form, error);
@@ -96,6 +106,12 @@ export function AdEditor({ ad }: AdEditorProps) {
     if (firstError?.message) showToast(firstError.message, 'error');
   }
 
+  const submitProps = {
+    isDisabled: isUploading,
+    isLoading: isSubmitting,
+    onPress: () => void form.handleSubmit(saveValues, announceFirstError)(),
+  };
+
   if (isPickingTargets) {
     return (
       <AdTargetPicker
@@ -110,15 +126,15 @@ export function AdEditor({ ad }: AdEditorProps) {
       <Screen
         title={title.trim() || (ad ? 'Edit ad' : 'New ad')}
         headerRight={
-          <Button
-            label="Save"
-            variant="plain"
-            isDisabled={isUploading}
-            isLoading={isSubmitting}
-            onPress={() =>
-              void form.handleSubmit(saveValues, announceFirstError)()
-            }
-          />
+          ad && <Button label="Save" variant="plain" {...submitProps} />
+        }
+        footer={
+          !ad && (
+            <>
+              <ScheduleSummary />
+              <Button label="Publish ad" {...submitProps} />
+            </>
+          )
         }
       >
         <TargetCard
@@ -127,10 +143,21 @@ export function AdEditor({ ad }: AdEditorProps) {
           onChange={targets.field.onChange}
           onPick={() => setIsPickingTargets(true)}
         />
-        <ScheduleCard isInitiallyExpanded={!ad} />
-        <PreviewSection />
-        {ad && <ResultsCard ad={ad} />}
-        <ContentSection />
+        {ad ? (
+          <>
+            <ScheduleCard isInitiallyExpanded={false} />
+            <PreviewSection />
+            <ResultsCard ad={ad} />
+            <ContentSection />
+          </>
+        ) : (
+          <>
+            <ContentSection />
+            <PreviewSection />
+            <SectionLabel>Schedule</SectionLabel>
+            <ScheduleCard isInitiallyExpanded />
+          </>
+        )}
         <LimitsSection />
         {ad && <ManageSection ad={ad} onDeleted={() => setIsFinished(true)} />}
       </Screen>

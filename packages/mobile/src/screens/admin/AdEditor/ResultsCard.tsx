@@ -31,6 +31,8 @@ export function ResultsCard({ ad }: ResultsCardProps) {
   const { data: report, isError } = useQuery(
     getAdReportQuery(useApi(), ad.id, DAY_COUNT)
   );
+  const hasResults =
+    !!report && report.total.bannerCount + report.total.audioCount > 0;
   return (
     <Card
       accessibilityLabel="Open the report"
@@ -46,7 +48,12 @@ export function ResultsCard({ ad }: ResultsCardProps) {
         <Badge {...statusBadges[ad.status]} />
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Row>
-      {report && (
+      {report && !hasResults && (
+        <Text color="textSecondary">
+          Results appear here once drivers see or hear the ad.
+        </Text>
+      )}
+      {report && hasResults && (
         <>
           <BarChart
             height={42}

@@ -1,6 +1,7 @@
 // One ad in the operator's list: what, where, when and how it is doing.
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
 import Route from 'lucide-react-native/icons/route';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
@@ -49,6 +50,7 @@ function describeImpressions(ad: AdSummary): string {
 }
 
 export function AdListCard({ ad, onOpen, onOpenMenu }: AdListCardProps) {
+  const impressions = describeImpressions(ad);
   const badge = statusBadges[ad.status];
   return (
     <View>
@@ -80,9 +82,18 @@ export function AdListCard({ ad, onOpen, onOpenMenu }: AdListCardProps) {
           <Text variant="caption" color="textSecondary" style={styles.dates}>
             {describeDates(ad)}
           </Text>
-          <Text variant="captionStrong" isNumeric>
-            {describeImpressions(ad)}
-          </Text>
+          {!!impressions && (
+            <Row
+              gap={spacing.xs}
+              accessible
+              aria-label={`Seen or heard: ${impressions}`}
+            >
+              <Icon icon={Eye} size={15} color="textSecondary" />
+              <Text variant="captionStrong" isNumeric>
+                {impressions}
+              </Text>
+            </Row>
+          )}
         </Row>
       </Card>
       <IconButton

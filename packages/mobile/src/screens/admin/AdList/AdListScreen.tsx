@@ -5,28 +5,20 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AD_STATUSES, statusBadges } from '../../../ads/adLabels';
 import {
   ActionMenu,
   Button,
-  Chip,
   EmptyState,
   QueryList,
   Screen,
-  TextField,
 } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
-import { formatNumber } from '../../../helpers/format';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
-import {
-  getAdListQuery,
-  MAX_AD_SEARCH_LENGTH,
-} from '../../../services/adAdmin';
+import { getAdListQuery } from '../../../services/adAdmin';
 import type { Schemas } from '../../../services/schemas';
-import { spacing } from '../../../theme';
+import { AdFilters } from './AdFilters';
 import { AdListCard } from './AdListCard';
 import { useAdActions } from './useAdActions';
 
@@ -42,6 +34,12 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
   const query = useInfiniteQuery(getAdListQuery(useApi(), status, search));
   const listActions = useAdActions();
   const statusCounts = query.data?.pages[0]?.statusCounts;
+
+  const hasNoAds =
+    !search &&
+    !status &&
+    !query.isPlaceholderData &&
+    query.data?.pages[0]?.items.length === 0;
 
   function renderEmptyState() {
     if (search)
@@ -73,40 +71,15 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
         />
       }
     >
-      <View style={styles.search}>
-        <TextField
-          label="Search ads"
-          isLabelHidden
-          icon={Search}
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={MAX_AD_SEARCH_LENGTH}
-          autoCorrect={false}
-          returnKeyType="search"
+      {!hasNoAds && (
+        <AdFilters
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          status={status}
+          onStatusChange={setStatus}
+          statusCounts={statusCounts}
         />
-      </View>
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.filters}
-        >
-          <Chip
-            label="All"
-            isSelected={!status}
-            onPress={() => setStatus(undefined)}
-          />
-          {AD_STATUSES.map(option => (
-            <Chip
-              key={option}
-              label={`${statusBadges[option].label}${statusCounts ? ` ${formatNumber(statusCounts[option])}` : ''}`}
-              isSelected={option === status}
-              onPress={() => setStatus(option)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      )}
       <QueryList
         query={query}
         items={query.data?.pages.flatMap(page => page.items)}
@@ -127,7 +100,7 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
           title={menu.ad.title}
           actions={[
             {
-              label: 'Report',
+              label: 'View report',
               icon: ChartColumn,
               onPress: () =>
                 navigation.navigate('AdReport', {
@@ -142,12 +115,3 @@ export function AdListScreen({ navigation }: ScreenProps<'AdList'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg },
-  filters: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-});

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Button,
@@ -28,6 +29,7 @@ import {
 import { getErrorMessage } from '../../../services/apiError';
 import { useTheme } from '../../../theme';
 import { AudienceLine } from './AudienceLine';
+import { Instruction } from './Instruction';
 import { mergeTargets } from './mergeTargets';
 import { RoadSearch } from './RoadSearch';
 import { TargetChips } from './TargetChips';
@@ -37,6 +39,9 @@ import {
   listCirclePoints,
   listTargetPoints,
 } from './targetOverlays';
+
+/** Fits the instruction, a row of chips and the audience. */
+const SHEET_HEIGHT = 312;
 
 const modeOptions = [
   { value: 'section', label: 'Tap roads' },
@@ -57,16 +62,6 @@ interface AdTargetPickerProps {
   onDone: () => void;
 }
 
-function getInstruction(mode: Mode, hasPin: boolean): string {
-  if (mode === 'radius')
-    return hasPin
-      ? 'Every main road in the circle, both ways.'
-      : 'Tap the business on the map.';
-  return hasPin
-    ? 'Now tap where it ends, on this road or the next.'
-    : 'Tap where the stretch of road starts.';
-}
-
 export function AdTargetPicker({
   targets,
   onChange,
@@ -75,6 +70,7 @@ export function AdTargetPicker({
   const api = useApi();
   const { haptics } = usePlatform();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const [mode, setMode] = useState<Mode>('section');
   /** The first tap of a section, or the center of a circle. */
   const [pin, setPin] = useState<Point>();
@@ -98,7 +94,8 @@ export function AdTargetPicker({
         const mergedTargets = mergeTargets(targets, additions);
         haptics.trigger('selection');
         onChange(mergedTargets);
-        if (request.method !== 'section')
+        // The map stays still while the operator taps further sections.
+        if (request.method !== 'section' || targets.length === 0)
           setCameraPoints(listTargetPoints(mergedTargets));
       },
       onSettled: () => setPin(undefined),
@@ -127,7 +124,7 @@ export function AdTargetPicker({
   return (
     <>
       <MapSheetLayout
-        sheetShare={0.42}
+        sheetHeight={SHEET_HEIGHT + insets.bottom}
         renderMap={padding => (
           <ThemedMap
             accessibilityLabel="Map of the ad’s roads"
@@ -182,33 +179,34 @@ export function AdTargetPicker({
           value={mode}
           onChange={selectMode}
         />
-        {circle && (
+        {circle ? (
           <SegmentedControl
             label="Radius"
             options={radiusOptions}
             value={radiusText}
             onChange={setRadiusText}
           />
+        ) : (
+          <Instruction
+            isRadius={mode === 'radius'}
+            hasPin={!!pin}
+            hasTargets={targets.length > 0}
+          />
         )}
-        <View>
-          <Text variant="headline" aria-live="polite">
-            {getInstruction(mode, !!pin)}
-          </Text>
-          {mode !== 'radius' && targets.length === 0 && (
-            <Text color="textSecondary">
-              The order of your two taps sets the direction of travel.
-            </Text>
-          )}
-        </View>
         {lookup.isError && (
           <FieldError message={getErrorMessage(lookup.error)} />
         )}
-        {targets.length > 0 && (
+        {targets.length === 0 ? (
+          <Text variant="caption" color="textSecondary">
+            The roads you choose appear here, with the number of drivers who use
+            them.
+          </Text>
+        ) : (
           <View>
+            <AudienceLine targets={targets} />
             <Row>
               <TargetChips targets={targets} onChange={onChange} />
             </Row>
-            <AudienceLine targets={targets} />
           </View>
         )}
       </MapSheetLayout>

@@ -50,7 +50,7 @@ export function LogEntryCard({ entry }: LogEntryCardProps) {
       <ListRow
         leading={<IconDisc icon={icon} tone={tone} size={34} />}
         title={`${verb} ${describeSubject(entry)}`}
-        subtitle={`${formatDay(createdAt, nowMs)}, ${formatTime(createdAt)}\n${entry.moderatorEmail ?? 'A former moderator'}`}
+        subtitle={`${formatDay(createdAt, nowMs)}, ${formatTime(createdAt)}\nBy ${entry.moderatorEmail ?? 'a former moderator'}`}
         onPress={
           incidentId
             ? () => navigation.navigate('ModerationCase', { incidentId })

@@ -21,6 +21,20 @@ const DECISION_RESULTS: Record<Decision, string> = {
   clear: 'Report cleared',
 };
 
+/** These decisions cannot be undone. */
+const CONFIRMATIONS = {
+  remove: {
+    title: 'Remove this report?',
+    message: `Drivers won’t see it again, and its reporter loses ${REMOVAL_PENALTY} trust.`,
+    confirmLabel: 'Remove report',
+  },
+  clear: {
+    title: 'Clear this report?',
+    message: 'Drivers won’t see it again. Its reporter’s trust stays the same.',
+    confirmLabel: 'Clear report',
+  },
+};
+
 /** Also refetches after a failure, because another moderator may have acted first. */
 function useMutationCallbacks() {
   const { queryClient } = useSession();
@@ -45,13 +59,8 @@ export function useDecision(incidentId: string, onDecided?: () => void) {
 
   async function decide(decision: Decision) {
     const isConfirmed =
-      decision !== 'remove' ||
-      (await confirm({
-        title: 'Remove this report?',
-        message: `Drivers won’t see it again, and its reporter loses ${REMOVAL_PENALTY} trust.`,
-        confirmLabel: 'Remove report',
-        isDestructive: true,
-      }));
+      decision === 'keep' ||
+      (await confirm({ ...CONFIRMATIONS[decision], isDestructive: true }));
     if (isConfirmed) mutation.mutate(decision, { onSuccess: onDecided });
   }
 

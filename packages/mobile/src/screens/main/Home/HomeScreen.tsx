@@ -10,6 +10,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components';
+import { StaffSection } from '../../../components/account/StaffSection';
 import { SuspendedNotice } from '../../../components/account/SuspendedNotice';
 import { AdBanner } from '../../../components/ads/AdBanner';
 import { RouteCard } from '../../../components/routes/RouteCard';
@@ -42,6 +43,7 @@ export function HomeScreen() {
       <ActiveDriveCard />
       <RecordingCard />
       {routes.length > 0 && <LocationDeniedNotice purpose="start a drive" />}
+      {query.data?.length === 0 && <StaffSection />}
       <BestRouteCard routes={routes} />
     </View>
   );

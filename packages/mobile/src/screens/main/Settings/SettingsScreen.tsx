@@ -13,6 +13,7 @@ import {
   SwitchRow,
 } from '../../../components';
 import { HomeAndWorkCard } from '../../../components/account/HomeAndWorkCard';
+import { StaffSection } from '../../../components/account/StaffSection';
 import { SuspendedNotice } from '../../../components/account/SuspendedNotice';
 import {
   type ThemePreference,
@@ -24,7 +25,6 @@ import { AccountSection } from './AccountSection';
 import { AlertsSection } from './AlertsSection';
 import { NotificationsSection } from './NotificationsSection';
 import { ProfileCard } from './ProfileCard';
-import { StaffSection } from './StaffSection';
 
 const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
   { value: 'system', label: 'Automatic' },

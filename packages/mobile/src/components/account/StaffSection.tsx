@@ -2,9 +2,11 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Shield from 'lucide-react-native/icons/shield';
 
-import { Card, ListRow, SectionLabel } from '../../../components';
-import { useUser } from '../../../context/AuthContext';
-import { useStackNavigation } from '../../../navigation/stack';
+import { useUser } from '../../context/AuthContext';
+import { useStackNavigation } from '../../navigation/stack';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { SectionLabel } from '../SectionLabel';
 
 const toolsByRole = {
   moderator: {
