@@ -15,6 +15,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
+	"golang.org/x/sync/errgroup"
 
 	"covey.app/server/internal/database"
 	"covey.app/server/internal/httpapi"
@@ -24,6 +25,7 @@ import (
 const shutdownTimeout = 15 * time.Second
 
 type lifecycle struct {
+	loadHooks       []func(context.Context) error
 	startHooks      []func(context.Context) error
 	backgroundLoops []func(context.Context)
 	shutdownHooks   []func(context.Context)
@@ -32,7 +34,12 @@ type lifecycle struct {
 	address   string
 }
 
-// OnStart registers a step that loads state before the node listens. Steps run in registration order.
+// OnLoad registers a step that loads state and depends on no other. These steps run concurrently.
+func (l *lifecycle) OnLoad(hook func(context.Context) error) {
+	l.loadHooks = append(l.loadHooks, hook)
+}
+
+// OnStart registers a step between the OnLoad steps and listening. These steps run in registration order.
 func (l *lifecycle) OnStart(hook func(context.Context) error) {
 	l.startHooks = append(l.startHooks, hook)
 }
@@ -65,6 +72,13 @@ func (a *App) Start(ctx context.Context) error {
 		return err
 	}
 	if err := a.Bus.Connect(ctx); err != nil {
+		return err
+	}
+	var loads errgroup.Group
+	for _, hook := range a.loadHooks {
+		loads.Go(func() error { return hook(ctx) })
+	}
+	if err := loads.Wait(); err != nil {
 		return err
 	}
 	for _, hook := range a.startHooks {

@@ -11,7 +11,7 @@ import (
 )
 
 type roadServices struct {
-	// Roads is empty until the first start step, whose load notifies the OnChange listeners.
+	// Roads is empty until its OnLoad step, which notifies the OnChange listeners.
 	Roads      *roadgraph.Store
 	Routing    *routing.Router
 	RoadSearch *roadsearch.Service
@@ -34,7 +34,7 @@ func (a *App) connectRoadServices() {
 	}
 	a.Traffic.OnChange(func(traffic.Speeds, []string) { a.Routing.Invalidate() })
 	a.Incidents.OnClosuresChange(a.Routing.Invalidate)
-	a.OnStart(a.loadRoadNetwork)
+	a.OnLoad(a.loadRoadNetwork)
 	a.RunInBackground(a.Routing.Run)
 	a.RunInBackground(func(ctx context.Context) { a.Roads.WatchImports(ctx, a.DB, a.Logger) })
 }

@@ -29,8 +29,8 @@ func (a *App) connectTrafficServices() {
 	}
 	a.handlers.CommunityHandlers = httpapi.CommunityHandlers{Community: a.Community, Incidents: a.Incidents, Routes: a.Routes}
 	jobs.RegisterTrafficTasks(a.Jobs, a.Traffic, a.Community)
-	a.OnStart(a.Traffic.Load)
-	a.OnStart(a.Community.Load)
+	a.OnLoad(a.Traffic.Load)
+	a.OnLoad(a.Community.Load)
 	a.RunInBackground(a.Traffic.Run)
 	a.connectHub()
 }

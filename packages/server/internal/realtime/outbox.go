@@ -12,9 +12,9 @@ import (
 const (
 	// maxOutboxBytes holds the burst of a whole feed poll. A client that falls further behind is dropped.
 	maxOutboxBytes = 1 << 20
-	flushBatchSize = 64
+	flushBatchSize = 512
 	// flushBatchTimeout is how long a blocked write delays the next batch.
-	flushBatchTimeout = 2 * time.Millisecond
+	flushBatchTimeout = 5 * time.Millisecond
 )
 
 // outbox queues the encoded messages of one connection. Only flush can block.
