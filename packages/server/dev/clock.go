@@ -27,6 +27,10 @@ func (c *offsetClock) Until(instant time.Time) time.Duration { return instant.Su
 // advanceClock also stores the offset, so that a restart does not put stored rows in the future.
 func (s *devServer) advanceClock(ctx context.Context, duration time.Duration) error {
 	s.clock.offset.Add(int64(duration))
+	if duration >= time.Hour {
+		// The router updates in the background, so the next path could still avoid expired traffic.
+		s.Routing.ApplyConditions()
+	}
 	return s.Redis.IncrBy(ctx, s.getClockOffsetKey(), int64(duration)).Err()
 }
 

@@ -61,7 +61,7 @@ func (r *Router) Run(ctx context.Context) {
 		case <-r.changes:
 		}
 		startedAt := time.Now()
-		r.applyConditions()
+		r.ApplyConditions()
 		elapsed := time.Since(startedAt)
 		select {
 		case <-ctx.Done():
@@ -71,7 +71,8 @@ func (r *Router) Run(ctx context.Context) {
 	}
 }
 
-func (r *Router) applyConditions() {
+// ApplyConditions updates the planner with the current conditions before it returns.
+func (r *Router) ApplyConditions() {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.planner.Store(r.planner.Load().WithConditions(r.getConditions()))
