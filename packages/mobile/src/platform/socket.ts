@@ -26,7 +26,10 @@ export const openWebSocket: OpenSocket = (url, protocols, handlers) => {
   socket.onmessage = event => handlers.onMessage(String(event.data));
   socket.onclose = event => handlers.onClose(event.code);
   return {
-    send: text => socket.send(text),
+    send: text => {
+      // `onclose` follows the server's close frame only after a delay.
+      if (socket.readyState === WebSocket.OPEN) socket.send(text);
+    },
     close: () => {
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();
