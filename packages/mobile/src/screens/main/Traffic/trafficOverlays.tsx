@@ -11,26 +11,37 @@ import { ClusterMarker } from './ClusterMarker';
 import type { IncidentCluster } from './clusterIncidents';
 
 const HIGHLIGHT_WIDTH = 12;
+const CENTER_LINE_WIDTH = 2.5;
 /** The share of the route's color in a highlight. Translucent bands would blotch where they overlap. */
-const HIGHLIGHT_TINT = 0.4;
+const HIGHLIGHT_TINT = 0.2;
 
-/** Draws each saved route as a wide, pale band beneath the traffic. */
+/**
+ * Draws each saved route beneath the traffic: a pale band that shows beside the
+ * traffic's colors, and a line that shows on the streets without any.
+ */
 export function buildRouteHighlights(
   routes: readonly Schemas['Route'][],
   colors: Colors
 ): MapLine[] {
-  return routes.map(route => ({
+  const centerLines = routes.map(route => ({
     id: `route-${route.id}`,
     points: decodePolyline(route.geometry),
+    color: route.color,
+    width: CENTER_LINE_WIDTH,
+  }));
+  const bands = centerLines.map(({ id, points, color }) => ({
+    id: `${id}-band`,
+    points,
     color: interpolateColor(
       HIGHLIGHT_TINT,
       [0, 1],
-      [colors.mapBackground, route.color],
+      [colors.mapBackground, color],
       'RGB',
       { gamma: 1 }
     ),
     width: HIGHLIGHT_WIDTH,
   }));
+  return [...bands, ...centerLines];
 }
 
 export function buildClusterMarkers(

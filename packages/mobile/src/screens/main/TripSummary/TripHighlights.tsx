@@ -4,7 +4,13 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import Split from 'lucide-react-native/icons/split';
 import Users from 'lucide-react-native/icons/users';
 
-import { Card, IconDisc, IncidentIcon, ListRow } from '../../../components';
+import {
+  Card,
+  IconDisc,
+  IncidentIcon,
+  ListRow,
+  preventOrphan,
+} from '../../../components';
 import type { TripSummary } from '../../../drive/tripSummary';
 import { formatDrivers } from '../../../helpers/format';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -32,7 +38,11 @@ export function TripHighlights({ summary, reports }: TripHighlightsProps) {
       ))}
       {routeChoice && (
         <Card isList>
-          <ListRow {...routeChoice} leading={<IconDisc icon={Split} />} />
+          <ListRow
+            title={routeChoice.title}
+            subtitle={preventOrphan(routeChoice.subtitle)}
+            leading={<IconDisc icon={Split} />}
+          />
         </Card>
       )}
       {!summary.isComplete && (
