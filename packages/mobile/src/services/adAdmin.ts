@@ -56,7 +56,10 @@ export function cacheAd(
   api: ApiClient,
   ad: Ad
 ): void {
-  queryClient.setQueryData(getAdQuery(api, ad.id).queryKey, ad);
+  const { queryKey } = getAdQuery(api, ad.id);
+  // A query that `setQueryData` creates has only the default options.
+  queryClient.setQueryDefaults(queryKey, TRANSIENT_QUERY);
+  queryClient.setQueryData(queryKey, ad);
   refreshAdList(queryClient);
 }
 
