@@ -22,7 +22,6 @@ export function ReportButton({
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   return (
     <View style={[styles.backing, shape]}>
-      {' '}
       <Touchable
         aria-label="Report"
         disabled={isDisabled}
