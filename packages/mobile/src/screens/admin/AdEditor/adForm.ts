@@ -11,8 +11,8 @@ import {
 import type { Ad, AdTarget } from '../../../services/adAdmin';
 import type { Schemas } from '../../../services/schemas';
 
-export const MAX_TITLE_LENGTH = 40;
-export const MAX_OFFER_LENGTH = 60;
+const MAX_TITLE_LENGTH = 40;
+const MAX_OFFER_LENGTH = 60;
 export const MAX_AUDIO_LENGTH = 240;
 export const MAX_BANNER_CAP = 10;
 export const MAX_AUDIO_CAP = 5;

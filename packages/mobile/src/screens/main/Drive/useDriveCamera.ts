@@ -9,7 +9,7 @@ import { SECOND_MS } from '../../../helpers/time';
 import type { MapCamera } from '../../../platform';
 
 /** A driver should not have to tap to get the car back. */
-export const FOLLOW_RESUME_DELAY_MS = 10 * SECOND_MS;
+const FOLLOW_RESUME_DELAY_MS = 10 * SECOND_MS;
 const SIDE_PADDING = 56;
 
 export function useDriveCamera() {

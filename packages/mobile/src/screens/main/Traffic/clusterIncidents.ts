@@ -8,7 +8,7 @@ type Incident = Schemas['Incident'];
 /** Below this zoom, city permits would bury the incidents that matter. */
 export const MIN_PERMIT_ZOOM = 13;
 /** Each marker is a native view. */
-export const MAX_MARKER_COUNT = 60;
+const MAX_MARKER_COUNT = 60;
 const MARKER_SPACING_PT = 40;
 /** The distance that one point covers at zoom 0 and Phoenix's latitude. */
 const MILES_PER_POINT_AT_ZOOM_0 = 81;
