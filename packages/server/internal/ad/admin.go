@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"covey.app/server/internal/account"
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/apperror"
 )
@@ -68,8 +69,13 @@ func (s *Service) DeleteAd(ctx context.Context, adID uuid.UUID) error {
 	if _, err := s.SetActive(ctx, adID, false); err != nil {
 		return err
 	}
-	_, err := s.finishWrite(Ad{ID: adID}, s.db.WithContext(ctx).Delete(&Ad{}, "id = ?", adID))
-	return err
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.BlockDeletions(tx); err != nil {
+			return err
+		}
+		_, err := s.finishWrite(Ad{ID: adID}, tx.Delete(&Ad{}, "id = ?", adID))
+		return err
+	})
 }
 
 // DeleteUnusedImages deletes old uploads that no ad refers to.

@@ -72,8 +72,11 @@ func (s *Service) RecordTap(ctx context.Context, userID, deliveryID uuid.UUID) e
 }
 
 // DeleteOldImpressions deletes the impressions past ImpressionRetention. Reports keep their counts.
+// It skips locked rows, so it cannot deadlock with an account deletion.
 func (s *Service) DeleteOldImpressions(ctx context.Context) error {
-	return s.db.WithContext(ctx).Exec("DELETE FROM ad_impressions WHERE at < ?", s.clock.Now().Add(-ImpressionRetention)).Error
+	return s.db.WithContext(ctx).Exec(
+		"DELETE FROM ad_impressions WHERE id = ANY (ARRAY (SELECT id FROM ad_impressions WHERE at < ? FOR UPDATE SKIP LOCKED))",
+		s.clock.Now().Add(-ImpressionRetention)).Error
 }
 
 // recordOnce runs a statement that changes a row only the first time. A repeat

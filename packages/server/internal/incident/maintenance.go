@@ -4,6 +4,8 @@ import (
 	"context"
 	"slices"
 
+	"github.com/lib/pq"
+
 	"covey.app/server/internal/api"
 	"covey.app/server/internal/roadgraph"
 )
@@ -59,11 +61,23 @@ func (s *Service) updateActive(ctx context.Context, condition string, argument a
 // stays, so that it stays cleared.
 func (s *Service) DeleteOld(ctx context.Context) error {
 	return s.runExclusively(ctx, func(tx *transaction) error {
-		return tx.db.Exec(`
-			DELETE FROM incidents
+		var expiredIDs []string
+		err := tx.db.Raw(`
+			SELECT id FROM incidents
 			WHERE status <> 'active' AND feed_checksum = '' AND (
 				updated_at < ? OR
-				updated_at < ? AND source = 'public' AND NOT EXISTS (SELECT FROM incident_reports WHERE incident_id = id))`,
-			tx.now.Add(-Retention), tx.now.Add(-PublicRetention)).Error
+				updated_at < ? AND source = 'public' AND NOT EXISTS (SELECT FROM incident_reports WHERE incident_id = id))
+			FOR UPDATE`,
+			tx.now.Add(-Retention), tx.now.Add(-PublicRetention)).Scan(&expiredIDs).Error
+		if err != nil {
+			return err
+		}
+		// A route deletion locks reports in the same order, which avoids a deadlock.
+		err = tx.db.Exec(`SELECT FROM incident_reports WHERE incident_id = ANY (?::uuid[])
+			ORDER BY user_id, client_report_id FOR UPDATE`, pq.StringArray(expiredIDs)).Error
+		if err != nil {
+			return err
+		}
+		return tx.db.Exec("DELETE FROM incidents WHERE id = ANY (?::uuid[])", pq.StringArray(expiredIDs)).Error
 	})
 }

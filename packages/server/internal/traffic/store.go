@@ -92,7 +92,9 @@ func selectPublicSpeeds(db *gorm.DB, since time.Time) ([]PublicSpeed, error) {
 func (s *Service) DeleteExpiredData(ctx context.Context) error {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	return errors.Join(
-		db.Exec("DELETE FROM pseudonym_keys WHERE date < ?", phoenixtime.FormatDate(now)).Error,
+		// Skipping locked keys avoids a deadlock with an account deletion.
+		db.Exec(`DELETE FROM pseudonym_keys WHERE (user_id, date) IN (
+			SELECT user_id, date FROM pseudonym_keys WHERE date < ? FOR UPDATE SKIP LOCKED)`, phoenixtime.FormatDate(now)).Error,
 		db.Exec("DELETE FROM probes WHERE recorded_at <= ?", now.Add(-probeRetention)).Error,
 		db.Exec("DELETE FROM public_speeds WHERE updated_at < ?", now.Add(-MaxPublicSpeedAge)).Error,
 		db.Exec("DELETE FROM speed_history WHERE hour_start < ?", now.Add(-historyRetention)).Error,

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"covey.app/server/internal/account"
 	"covey.app/server/internal/api"
@@ -35,7 +36,8 @@ func (s *Service) SaveTrip(ctx context.Context, userID, tripID uuid.UUID, input 
 			return err
 		}
 		var stored Trip
-		result := tx.Find(&stored, "id = ? AND user_id = ?", tripID, userID)
+		// updateOpenTripSQL can end the trip without the user's lock.
+		result := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Find(&stored, "id = ? AND user_id = ?", tripID, userID)
 		if result.Error != nil || stored.ActualMin != nil {
 			return result.Error
 		}

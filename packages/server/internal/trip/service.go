@@ -105,9 +105,12 @@ func (s *Service) CloseIdleTrips(ctx context.Context) error {
 
 // AnonymizeRouteTrips detaches a route's trips from the route, its user and the user's reports.
 func AnonymizeRouteTrips(tx *gorm.DB, userID, routeID uuid.UUID) error {
+	// The expiry of incidents locks reports in the same order, which avoids a deadlock.
 	err := tx.Exec(`
-		UPDATE incident_reports SET trip_id = NULL
-		WHERE user_id = ? AND trip_id IN (SELECT id FROM trips WHERE route_id = ?)`, userID, routeID).Error
+		UPDATE incident_reports SET trip_id = NULL WHERE (user_id, client_report_id) IN (
+			SELECT user_id, client_report_id FROM incident_reports
+			WHERE user_id = ? AND trip_id IN (SELECT id FROM trips WHERE route_id = ?)
+			ORDER BY user_id, client_report_id FOR UPDATE)`, userID, routeID).Error
 	if err != nil {
 		return err
 	}
