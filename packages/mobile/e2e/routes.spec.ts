@@ -145,6 +145,20 @@ test('a saved route can join a group and leave it again', async ({
   expect((await listRoutes(user))[1]).not.toHaveProperty('groupId');
 });
 
+test('Route Detail shows dashes for later departures without history', async ({
+  page,
+  phone,
+  user,
+}) => {
+  await user.createRoute();
+  await phone.openApp(user);
+
+  await getRouteCard(page, 'Commute').click();
+
+  await expect(page.getByLabel('In 30 min: —')).toBeVisible();
+  await expect(page.getByLabel('In 60 min: —')).toBeVisible();
+});
+
 test('a renamed group keeps its routes and its name after a restart', async ({
   page,
   phone,

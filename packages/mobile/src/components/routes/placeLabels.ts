@@ -4,7 +4,7 @@ import { getDistanceMi, type Point } from '../../helpers/geometry';
 import { getPointAtOffset, type MeasuredLine } from '../../helpers/polyline';
 import { offsetPoint } from '../../platform/mapCamera';
 
-const SAMPLE_COUNT = 60;
+const SAMPLE_COUNT = 30;
 
 /** Sizes in points, with a margin. */
 const LABEL_SIZE = { width: 72, height: 32 };

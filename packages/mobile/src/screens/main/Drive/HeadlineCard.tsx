@@ -75,10 +75,7 @@ function describeSlowdown({
     icon: Gauge,
     tone: 'slowdown',
     title: `${isEntered ? 'Slow for' : 'Slowdown in'} ${formatDistance(distance)}`,
-    message: joinDetails(
-      `Down to ${formatMph(mph)}`,
-      preventWrapping('No reports ahead')
-    ),
+    message: `Down to ${formatMph(mph)}, ${preventWrapping('no reports ahead')}`,
   };
 }
 

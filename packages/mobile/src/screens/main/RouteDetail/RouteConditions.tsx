@@ -12,10 +12,9 @@ import {
   StatBox,
 } from '../../../components';
 import { useApi } from '../../../context/AuthContext';
-import { formatMinutes, roundMinutes } from '../../../helpers/format';
-import { formatTime, MINUTE_MS } from '../../../helpers/time';
+import { formatMinutes } from '../../../helpers/format';
+import { MINUTE_MS } from '../../../helpers/time';
 import { useRouteSpeeds } from '../../../hooks/useLiveData';
-import { useNow } from '../../../hooks/useNow';
 import { useStackNavigation } from '../../../navigation/stack';
 import { getRouteForecastQuery } from '../../../services/routes';
 import type { Schemas } from '../../../services/schemas';
@@ -47,35 +46,13 @@ export function RouteConditions({ route, incidents }: RouteConditionsProps) {
     ...getRouteForecastQuery(useApi(), route.id),
     refetchInterval: FORECAST_REFETCH_INTERVAL_MS,
   }).data;
-  const hasForecast = forecast?.in30Min !== undefined;
-  const nowMs = useNow();
   const speeds = useRouteSpeeds(route).data;
   return (
     <>
       <Row>
         <StatBox value={formatMinutes(route.estimateMin)} label="Now" />
-        {hasForecast ? (
-          <>
-            <StatBox
-              value={formatMinutes(forecast.in30Min)}
-              label="In 30 min"
-            />
-            <StatBox
-              value={formatMinutes(forecast.in60Min)}
-              label="In 60 min"
-            />
-          </>
-        ) : (
-          <>
-            <StatBox value={formatMinutes(route.typicalMin)} label="Usually" />
-            <StatBox
-              value={formatTime(
-                nowMs + roundMinutes(route.estimateMin) * MINUTE_MS
-              )}
-              label="Arrival"
-            />
-          </>
-        )}
+        <StatBox value={formatMinutes(forecast?.in30Min)} label="In 30 min" />
+        <StatBox value={formatMinutes(forecast?.in60Min)} label="In 60 min" />
       </Row>
       <View style={styles.strip}>
         <SegmentStrip runs={route.trafficRuns} thickness={14} />
