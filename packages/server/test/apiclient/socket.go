@@ -12,6 +12,8 @@ import (
 	"covey.app/server/internal/apperror"
 )
 
+const statusUnauthorized websocket.StatusCode = 4401
+
 // Socket is an open connection to GET /ws. One goroutine at a time may call Send.
 type Socket struct {
 	connection *websocket.Conn
@@ -52,6 +54,11 @@ func (s *Socket) Send(ctx context.Context, message any) error {
 
 // Done is closed when the connection has ended.
 func (s *Socket) Done() <-chan struct{} { return s.closed.Done() }
+
+// HasTokenExpired reports whether the server closed the connection because of its access token.
+func (s *Socket) HasTokenExpired() bool {
+	return websocket.CloseStatus(context.Cause(s.closed)) == statusUnauthorized
+}
 
 // Close ends the connection without a closing handshake.
 func (s *Socket) Close() { _ = s.connection.CloseNow() }
