@@ -66,7 +66,8 @@ func (p *Path) alignSegment(segment *Segment, line []geo.Point) int {
 		next, isOnSegment := geo.ProjectWithin(segment.Geometry, line[edgeCount+1], toleranceMi)
 		advanceMi := next.OffsetMi - offsetMi
 		edgeMi := geo.DistanceMi(line[edgeCount], line[edgeCount+1])
-		if !isOnSegment || advanceMi <= 0 || math.Abs(advanceMi-edgeMi) > toleranceMi {
+		isForward := advanceMi > 0 && math.Abs(advanceMi-edgeMi) <= toleranceMi
+		if !isOnSegment || (!isForward && !followsOneEdge(segment.Geometry, line[edgeCount], line[edgeCount+1])) {
 			break
 		}
 		edgeCount, offsetMi = edgeCount+1, next.OffsetMi
@@ -75,6 +76,19 @@ func (p *Path) alignSegment(segment *Segment, line []geo.Point) int {
 		p.appendSpan(segment, start.OffsetMi, geo.LengthMi(line[:edgeCount+1]))
 	}
 	return edgeCount
+}
+
+// followsOneEdge reports whether from and to lie in that order on one edge of line. Where a mapped
+// road doubles back on itself, a projection on the whole line can land on the wrong pass.
+func followsOneEdge(line []geo.Point, from, to geo.Point) bool {
+	for index := 1; index < len(line); index++ {
+		start, hasStart := geo.ProjectWithin(line[index-1:index+1], from, toleranceMi)
+		end, hasEnd := geo.ProjectWithin(line[index-1:index+1], to, toleranceMi)
+		if hasStart && hasEnd && start.OffsetMi < end.OffsetMi {
+			return true
+		}
+	}
+	return false
 }
 
 func areConnected(segments []*Segment) bool {

@@ -77,3 +77,17 @@ func TestAlignPathRejectsInvalidInput(t *testing.T) {
 		})
 	}
 }
+
+func TestAPathThatEndsOnARoadThatDoublesBackStaysOnTheNetwork(t *testing.T) {
+	source := roadgraphtest.NewSourceBuilder()
+	source.AddWay(tags{"highway": "residential"}, at(0, 0), at(0.1, 0), at(0.08, 0), at(0.2, 0))
+	network := source.Build(t)
+	var builder roadgraph.PathBuilder
+	builder.AddSegment(network.Segment(0), 0, 0.2)
+	built := builder.Build()
+
+	aligned, err := network.AlignPath(built.Geometry, built.SegmentIDs())
+
+	require.NoError(t, err)
+	assert.Zero(t, aligned.OffNetworkMi())
+}
